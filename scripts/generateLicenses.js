@@ -9,7 +9,7 @@ const { dependencies } = require('../package.json');
 const PROJECT_ROOT = path.join(__dirname, '..');
 const OUTPUT_PATH = 'src/assets/generated/licenses.json';
 const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(?:@[^/]+\/)?[^/]+/;
-const COPYRIGHT_LINE_PATTERN = /^ *Copyright (?!Holder).+$/gm;
+const COPYRIGHT_LINE_PATTERN = /^ *Copyright (?!Holder|and ).+$/gm;
 
 // Standard texts. Any other licence uses the file of its first package.
 const LICENSE_TEXT_PATHS = {
