@@ -49,6 +49,7 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['import'],
   env: { es2022: true },
+  globals: { performance: 'readonly' },
   ignorePatterns: ['build/', 'vendor/', 'ios/', 'android/'],
   rules: {
     'no-unused-vars': ['error', { ignoreRestSiblings: true }],

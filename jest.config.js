@@ -4,7 +4,6 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@notifee',
   '@exodus',
-  'dinero.js',
   'immer',
   'lodash-es',
   'react-redux',

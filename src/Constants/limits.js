@@ -1,0 +1,15 @@
+export const MAX_SERVICE_COUNT = 5000;
+export const MAX_CREDENTIAL_COUNT = 20000;
+export const MAX_NAME_LENGTH = 80;
+export const MAX_TEXT_LENGTH = 256;
+export const MAX_URL_LENGTH = 2048;
+export const MAX_NOTES_LENGTH = 5000;
+export const MAX_SECRET_BYTES = 32 * 1024;
+export const MAX_IMPORT_BYTES = 25 * 1024 * 1024;
+export const MAX_PRICE = 99999999999;
+export const MAX_CUSTOM_MONTHS = 36;
+export const MAX_CUSTOM_DAYS = 365;
+export const MAX_REMINDER_DAYS = 60;
+export const MAX_NOTICE_DAYS = 365;
+export const UPCOMING_WINDOW_DAYS = 30;
+export const SECRET_TIMEOUT_SECONDS = 30;

@@ -1,0 +1,32 @@
+// Each check returns the message for the user, or null when the text is valid.
+import { MAX_SECRET_BYTES, MAX_TEXT_LENGTH } from '../Constants/limits';
+import { formatInteger } from '../Utils/text';
+import { isSecretTooLarge } from './secretItem';
+
+export function checkLength(text, maxLength = MAX_TEXT_LENGTH) {
+  return text.trim().length > maxLength
+    ? `Use ${formatInteger(maxLength)} characters or fewer.`
+    : null;
+}
+
+export function checkRequiredText(text, emptyMessage, maxLength) {
+  return text.trim() === '' ? emptyMessage : checkLength(text, maxLength);
+}
+
+export function checkInteger(text, minimum, maximum) {
+  const isValid =
+    /^\d+$/.test(text.trim()) &&
+    Number(text) >= minimum &&
+    Number(text) <= maximum;
+  return isValid ? null : `Enter a whole number from ${minimum} to ${maximum}.`;
+}
+
+export function checkOptionalInteger(text, minimum, maximum) {
+  return text.trim() === '' ? null : checkInteger(text, minimum, maximum);
+}
+
+export function checkSecretSize(value) {
+  return isSecretTooLarge(value)
+    ? `A secret can be up to ${MAX_SECRET_BYTES / 1024} KB.`
+    : null;
+}

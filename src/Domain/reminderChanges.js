@@ -1,0 +1,47 @@
+import isEqual from 'lodash-es/isEqual';
+import { MAX_REMINDER_COUNT, planReminders } from './reminders';
+
+function containsReminder(reminders, reminder) {
+  return reminders.some(
+    other =>
+      other.notificationId === reminder.notificationId &&
+      isEqual(other, reminder),
+  );
+}
+
+/** True if today's records would have planned the `due` reminder just before its time. */
+function isStillValid(due, { services, secretRefs, settings }) {
+  const plan = planReminders({
+    services: services.filter(service => service.id === due.serviceId),
+    secretRefs,
+    settings,
+    now: new Date(Date.parse(due.fireAt) - 1),
+  });
+  return containsReminder(plan, due);
+}
+
+/**
+ * Returns `{ idsToCancel, remindersToSchedule }` that turn `pending` into the plan for
+ * `input`. Android delivers up to an hour late, so a due reminder that is still valid stays.
+ */
+export function getReminderChanges(pending, input) {
+  const now = input.now.toISOString();
+  const keptDue = pending.filter(
+    reminder => reminder.fireAt <= now && isStillValid(reminder, input),
+  );
+  const plan = planReminders({
+    ...input,
+    maxCount: MAX_REMINDER_COUNT - keptDue.length,
+  });
+  return {
+    idsToCancel: pending
+      .filter(
+        reminder =>
+          !keptDue.includes(reminder) && !containsReminder(plan, reminder),
+      )
+      .map(reminder => reminder.notificationId),
+    remindersToSchedule: plan.filter(
+      reminder => !containsReminder(pending, reminder),
+    ),
+  };
+}

@@ -1,0 +1,18 @@
+const integerFormat = new Intl.NumberFormat('en-US');
+
+export function formatInteger(value) {
+  return value < 1000 ? String(value) : integerFormat.format(value);
+}
+
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the truthy entries of `parts` for a row's subtitle. */
+export function joinParts(parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function trimToNull(text) {
+  return text.trim() || null;
+}
