@@ -1,0 +1,81 @@
+import { getReminderChanges } from '../../Domain/reminderChanges';
+import { createTaskQueue } from '../../Utils/createTaskQueue';
+import { selectSecretRefsById, selectServicesById } from '../selectors/records';
+import {
+  selectIsAppActive,
+  selectSettings,
+  selectToday,
+} from '../selectors/session';
+import {
+  permissionChecked,
+  reconciliationFailed,
+  reminderPressed,
+  remindersReconciled,
+} from '../slices/remindersSlice';
+import { watchState } from './watchState';
+
+const INPUT_SELECTORS = [
+  selectServicesById,
+  selectSecretRefsById,
+  selectSettings,
+  selectToday,
+  state => state.reminders.isPermitted,
+];
+
+async function reconcileReminders(store, notifications) {
+  const isPermitted = await notifications.isPermitted();
+  store.dispatch(permissionChecked(isPermitted));
+  const pending = await notifications.listPending();
+  const state = store.getState();
+  const { idsToCancel, remindersToSchedule } = getReminderChanges(pending, {
+    services: Object.values(selectServicesById(state)),
+    secretRefs: Object.values(selectSecretRefsById(state)),
+    settings: selectSettings(state),
+    now: new Date(),
+  });
+  // Cancelling first keeps the count under the platform's limit.
+  for (const notificationId of idsToCancel) {
+    await notifications.cancel(notificationId);
+  }
+  for (const reminder of isPermitted ? remindersToSchedule : []) {
+    // Scheduling throws for a time that has passed during this loop.
+    if (Date.parse(reminder.fireAt) > Date.now()) {
+      await notifications.schedule(reminder);
+    }
+  }
+  store.dispatch(
+    remindersReconciled({ isNeeded: remindersToSchedule.length > 0 }),
+  );
+}
+
+/** Keeps the pending notifications equal to the plan, and records taps on them. */
+export function startReminderListener(store, { notifications }) {
+  const enqueueTask = createTaskQueue();
+  let isQueued = false;
+
+  function requestReconciliation() {
+    if (isQueued) {
+      return;
+    }
+    isQueued = true;
+    enqueueTask(() => {
+      isQueued = false;
+      return reconcileReminders(store, notifications);
+    }).catch(() => store.dispatch(reconciliationFailed()));
+  }
+
+  requestReconciliation();
+  return [
+    ...INPUT_SELECTORS.map(selectInput =>
+      watchState(store, selectInput, requestReconciliation),
+    ),
+    watchState(
+      store,
+      selectIsAppActive,
+      isActive => isActive && requestReconciliation(),
+    ),
+    notifications.subscribeToPresses(serviceId =>
+      store.dispatch(reminderPressed(serviceId)),
+    ),
+  ];
+}

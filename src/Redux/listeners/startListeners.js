@@ -1,0 +1,22 @@
+import { startKeychainDeletionListener } from './keychainDeletionListener';
+import { startLockListener } from './lockListener';
+import { startReminderListener } from './reminderListener';
+import { startScreenCaptureListener } from './screenCaptureListener';
+import { startTodayListener } from './todayListener';
+
+// Each takes `(store, adapters)` and returns an array of cleanup functions.
+const LISTENERS = [
+  startLockListener,
+  startTodayListener,
+  startScreenCaptureListener,
+  startKeychainDeletionListener,
+  startReminderListener,
+];
+
+/** Returns the function that stops them all. */
+export function startListeners(store, adapters) {
+  const cleanups = LISTENERS.flatMap(startListener =>
+    startListener(store, adapters),
+  );
+  return () => cleanups.forEach(cleanUp => cleanUp());
+}

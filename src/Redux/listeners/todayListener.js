@@ -1,0 +1,20 @@
+import { getMillisecondsUntilMidnight, getToday } from '../../Domain/dates';
+import { selectIsAppActive } from '../selectors/session';
+import { todayChanged } from '../slices/sessionSlice';
+import { watchState } from './watchState';
+
+export function startTodayListener(store) {
+  let midnightTimer;
+
+  function refreshToday() {
+    clearTimeout(midnightTimer);
+    midnightTimer = setTimeout(refreshToday, getMillisecondsUntilMidnight());
+    store.dispatch(todayChanged(getToday()));
+  }
+
+  refreshToday();
+  return [
+    watchState(store, selectIsAppActive, refreshToday),
+    () => clearTimeout(midnightTimer),
+  ];
+}
