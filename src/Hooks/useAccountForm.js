@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useDispatch, useStore } from 'react-redux';
+import { useShowToast } from '../context/ToastContext';
+import {
+  getAccountFields,
+  getAccountFormValues,
+  validateAccountForm,
+} from '../Domain/credentialForms';
+import { createAccount } from '../Domain/records';
+import { selectAccountsById } from '../Redux/selectors/records';
+import { deleteAccount, saveAccount } from '../Redux/thunks/credentials';
+import { useSecretRef } from './useCard';
+import { useEditForm } from './useEditForm';
+import { useRunAction } from './useRunAction';
+import { useStoredSecretReader } from './useStoredSecretReader';
+
+/** Edits the account `recordId`, or a new account of `serviceId`. */
+export function useAccountForm({ serviceId, recordId }) {
+  const dispatch = useDispatch();
+  const store = useStore();
+  const runAction = useRunAction();
+  const showToast = useShowToast();
+  const [original] = useState(
+    () =>
+      selectAccountsById(store.getState())[recordId] ??
+      createAccount({ serviceId, username: '' }),
+  );
+  const editForm = useEditForm({
+    defaultValues: getAccountFormValues(original),
+    validate: validateAccountForm,
+    save: values =>
+      dispatch(saveAccount(original, getAccountFields(values), values)),
+    savedMessage: 'Account saved.',
+  });
+  return {
+    editForm,
+    original,
+    readStoredValue: useStoredSecretReader(
+      useSecretRef(original.passwordRefId),
+    ),
+    removeAccount: () =>
+      runAction(deleteAccount(recordId), () => {
+        showToast({ title: 'Account deleted.' });
+        editForm.leaveForm();
+      }),
+  };
+}

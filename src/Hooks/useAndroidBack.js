@@ -1,0 +1,18 @@
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While `isEnabled`, Android's back button calls `onBack` in place of navigating. */
+export function useAndroidBack(isEnabled, onBack) {
+  useEffect(() => {
+    if (isEnabled && Platform.OS === 'android') {
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          onBack();
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }
+  }, [isEnabled, onBack]);
+}
