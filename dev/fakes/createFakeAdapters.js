@@ -1,0 +1,34 @@
+import { createFakeAppLifecycle } from './fakeAppLifecycle';
+import { createFakeBiometrics } from './fakeBiometrics';
+import { createFakeClipboard } from './fakeClipboard';
+import { createFakeKeychain } from './fakeKeychain';
+import { createFakeNotifications } from './fakeNotifications';
+import { createFakeScreenCapture } from './fakeScreenCapture';
+import { createFakeStorage } from './fakeStorage';
+
+/**
+ * Every adapter but DatePicker, which needs a renderer. `maps` optionally gives
+ * the persistent `storage`, `keychain`, `notifications` and `cloud` maps.
+ */
+export function createFakeAdapters({ platform = 'ios', maps = {} } = {}) {
+  const appLifecycle = createFakeAppLifecycle();
+  const isIos = platform === 'ios';
+  return {
+    appLifecycle,
+    storage: createFakeStorage(maps.storage),
+    keychain: createFakeKeychain({
+      items: maps.keychain,
+      isSynchronized: isIos,
+    }),
+    biometrics: createFakeBiometrics(
+      appLifecycle,
+      isIos ? 'inactive' : 'background',
+    ),
+    clipboard: createFakeClipboard(appLifecycle, platform),
+    screenCapture: createFakeScreenCapture(),
+    notifications: createFakeNotifications({
+      platform,
+      items: maps.notifications,
+    }),
+  };
+}

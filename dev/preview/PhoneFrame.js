@@ -1,0 +1,21 @@
+import React from 'react';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+const TALL_PHONE_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
+const SHORT_PHONE_INSETS = { top: 20, bottom: 0, left: 0, right: 0 };
+const MIN_TALL_PHONE_HEIGHT = 700;
+
+/** Supplies the insets of a phone as tall as the page. */
+function PhoneFrame({ children }) {
+  const insets =
+    document.body.clientHeight >= MIN_TALL_PHONE_HEIGHT
+      ? TALL_PHONE_INSETS
+      : SHORT_PHONE_INSETS;
+  return (
+    <SafeAreaInsetsContext.Provider value={insets}>
+      {children}
+    </SafeAreaInsetsContext.Provider>
+  );
+}
+
+export default PhoneFrame;
