@@ -8,3 +8,22 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/lib/module/mock'),
 );
+
+let loggedProblems;
+
+beforeEach(() => {
+  loggedProblems = [];
+  for (const method of ['warn', 'error']) {
+    jest
+      .spyOn(console, method)
+      .mockImplementation((...parts) => loggedProblems.push(parts.join(' ')));
+  }
+});
+
+afterEach(() => {
+  if (loggedProblems.length > 0) {
+    throw new Error(
+      `The test logged a warning or an error:\n${loggedProblems.join('\n')}`,
+    );
+  }
+});
