@@ -11,6 +11,7 @@ import { appLifecycle } from './src/Api/appLifecycle';
 import { biometrics } from './src/Api/biometrics';
 import { clipboard } from './src/Api/clipboard';
 import DatePicker from './src/Api/DatePicker';
+import { files } from './src/Api/files';
 import { keychain } from './src/Api/keychain';
 import { createNotifications } from './src/Api/notifications';
 import { screenCapture } from './src/Api/screenCapture';
@@ -23,6 +24,7 @@ const adapters = {
   clipboard,
   screenCapture,
   notifications: createNotifications(),
+  files,
   appLifecycle,
   DatePicker,
 };

@@ -1,6 +1,7 @@
 import { createFakeAppLifecycle } from './fakeAppLifecycle';
 import { createFakeBiometrics } from './fakeBiometrics';
 import { createFakeClipboard } from './fakeClipboard';
+import { createFakeFiles } from './fakeFiles';
 import { createFakeKeychain } from './fakeKeychain';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakeScreenCapture } from './fakeScreenCapture';
@@ -25,6 +26,7 @@ export function createFakeAdapters({ platform = 'ios', maps = {} } = {}) {
       isIos ? 'inactive' : 'background',
     ),
     clipboard: createFakeClipboard(appLifecycle, platform),
+    files: createFakeFiles(),
     screenCapture: createFakeScreenCapture(),
     notifications: createFakeNotifications({
       platform,

@@ -4,6 +4,7 @@ import { createFakeAdapters } from '../fakes/createFakeAdapters';
 import FakeDatePicker from '../fakes/FakeDatePicker';
 import { createSampleData } from '../sampleData';
 import { seedDevice } from '../seedDevice';
+import { createBrowserFiles } from './browserFiles';
 import { openBrowserMaps } from './browserMaps';
 
 /** Reads `serviceCount` and removes it from the address, so that a reload keeps later edits. */
@@ -26,6 +27,7 @@ export async function createPreviewAdapters() {
     url.searchParams.get('platform') === 'android' ? 'android' : 'ios';
   const adapters = {
     ...createFakeAdapters({ platform, maps }),
+    files: createBrowserFiles(),
     DatePicker: FakeDatePicker,
   };
   if (serviceCount > 0) {

@@ -2,6 +2,7 @@ import { startKeychainDeletionListener } from './keychainDeletionListener';
 import { startLockListener } from './lockListener';
 import { startReminderListener } from './reminderListener';
 import { startScreenCaptureListener } from './screenCaptureListener';
+import { startTemporaryFileListener } from './temporaryFileListener';
 import { startTodayListener } from './todayListener';
 
 // Each takes `(store, adapters)` and returns an array of cleanup functions.
@@ -11,6 +12,7 @@ const LISTENERS = [
   startScreenCaptureListener,
   startKeychainDeletionListener,
   startReminderListener,
+  startTemporaryFileListener,
 ];
 
 /** Returns the function that stops them all. */

@@ -1,0 +1,5 @@
+import { createFakeFiles } from '../fakes/fakeFiles';
+
+export function createBrowserFiles() {
+  return createFakeFiles();
+}
