@@ -16,6 +16,7 @@ import { keychain } from './src/Api/keychain';
 import { createNotifications } from './src/Api/notifications';
 import { screenCapture } from './src/Api/screenCapture';
 import { storage } from './src/Api/storage';
+import { createSyncStore } from './src/Api/syncStore';
 
 const adapters = {
   storage,
@@ -24,6 +25,7 @@ const adapters = {
   clipboard,
   screenCapture,
   notifications: createNotifications(),
+  syncStore: createSyncStore(),
   files,
   appLifecycle,
   DatePicker,

@@ -6,12 +6,18 @@ import { createFakeKeychain } from './fakeKeychain';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakeScreenCapture } from './fakeScreenCapture';
 import { createFakeStorage } from './fakeStorage';
+import { createFakeSyncStore } from './fakeSyncStore';
 
 /**
  * Every adapter but DatePicker, which needs a renderer. `maps` optionally gives
- * the persistent `storage`, `keychain`, `notifications` and `cloud` maps.
+ * the persistent `storage`, `keychain` and `notifications` maps. With a `cloud`
+ * from `createFakeCloud`, an iOS device is signed in to it.
  */
-export function createFakeAdapters({ platform = 'ios', maps = {} } = {}) {
+export function createFakeAdapters({
+  platform = 'ios',
+  maps = {},
+  cloud,
+} = {}) {
   const appLifecycle = createFakeAppLifecycle();
   const isIos = platform === 'ios';
   return {
@@ -26,6 +32,7 @@ export function createFakeAdapters({ platform = 'ios', maps = {} } = {}) {
       isIos ? 'inactive' : 'background',
     ),
     clipboard: createFakeClipboard(appLifecycle, platform),
+    syncStore: createFakeSyncStore({ cloud, isSupported: isIos }),
     files: createFakeFiles(),
     screenCapture: createFakeScreenCapture(),
     notifications: createFakeNotifications({

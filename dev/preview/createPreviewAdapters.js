@@ -1,6 +1,7 @@
 import { MAX_SERVICE_COUNT } from '../../src/Constants/limits';
 import { getToday } from '../../src/Domain/dates';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
+import { createFakeCloud } from '../fakes/fakeCloud';
 import FakeDatePicker from '../fakes/FakeDatePicker';
 import { createSampleData } from '../sampleData';
 import { seedDevice } from '../seedDevice';
@@ -25,13 +26,17 @@ export async function createPreviewAdapters() {
   }
   const platform =
     url.searchParams.get('platform') === 'android' ? 'android' : 'ios';
+  const cloud = createFakeCloud({ items: maps.cloud });
   const adapters = {
-    ...createFakeAdapters({ platform, maps }),
+    ...createFakeAdapters({ platform, maps, cloud }),
     files: createBrowserFiles(),
     DatePicker: FakeDatePicker,
   };
   if (serviceCount > 0) {
-    await seedDevice(adapters, createSampleData(serviceCount, getToday()));
+    await seedDevice(adapters, {
+      ...createSampleData(serviceCount, getToday()),
+      isSynced: platform === 'ios',
+    });
     await adapters.notifications.requestPermission();
   }
   return adapters;

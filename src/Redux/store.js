@@ -4,6 +4,8 @@ import { createSecretClipboard } from './secretClipboard';
 import remindersReducer from './slices/remindersSlice';
 import secretProblemsReducer from './slices/secretProblemsSlice';
 import sessionReducer from './slices/sessionSlice';
+import syncReducer from './slices/syncSlice';
+import { createSyncScheduler } from './sync/syncScheduler';
 import { dataCommitted } from './transaction';
 
 /** `database` is the result of `openDatabase`. Thunks receive the adapters as their extra argument. */
@@ -14,13 +16,14 @@ export function createAppStore(adapters, database, extraMiddleware = []) {
     enqueueTransaction: createTaskQueue(),
     secretClipboard: createSecretClipboard(adapters),
   };
-  return configureStore({
+  const store = configureStore({
     reducer: {
       data: (state = database.data, action) =>
         dataCommitted.match(action) ? action.payload : state,
       session: sessionReducer,
       secretProblems: secretProblemsReducer,
       reminders: remindersReducer,
+      sync: syncReducer,
     },
     // Both checks walk every record on every action.
     middleware: getDefaultMiddleware =>
@@ -31,4 +34,6 @@ export function createAppStore(adapters, database, extraMiddleware = []) {
       }).concat(extraMiddleware),
     devTools: false,
   });
+  extraArgument.syncScheduler = createSyncScheduler(store, adapters.syncStore);
+  return store;
 }

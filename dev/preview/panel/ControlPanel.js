@@ -1,6 +1,7 @@
 import React, { useEffect, useReducer } from 'react';
 import { FaultToggle, PanelSection } from './controls';
 import ReminderControls from './ReminderControls';
+import SyncControls from './SyncControls';
 
 const POLL_INTERVAL = 300;
 const SERVICE_COUNTS = [1, 12, 60, 600, 2000];
@@ -21,6 +22,7 @@ function ControlPanel({ adapters }) {
     notifications,
     screenCapture,
     storage,
+    syncStore,
   } = adapters;
   const [, refreshPanel] = useReducer(count => count + 1, 0);
 
@@ -89,6 +91,7 @@ function ControlPanel({ adapters }) {
           Copy other text
         </button>
       </PanelSection>
+      {syncStore.isSupported && <SyncControls syncStore={syncStore} />}
       <ReminderControls notifications={notifications} />
     </>
   );

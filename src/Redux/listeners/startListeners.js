@@ -2,6 +2,7 @@ import { startKeychainDeletionListener } from './keychainDeletionListener';
 import { startLockListener } from './lockListener';
 import { startReminderListener } from './reminderListener';
 import { startScreenCaptureListener } from './screenCaptureListener';
+import { startSyncListener } from './syncListener';
 import { startTemporaryFileListener } from './temporaryFileListener';
 import { startTodayListener } from './todayListener';
 
@@ -12,6 +13,7 @@ const LISTENERS = [
   startScreenCaptureListener,
   startKeychainDeletionListener,
   startReminderListener,
+  startSyncListener,
   startTemporaryFileListener,
 ];
 

@@ -2,13 +2,20 @@ import React from 'react';
 import HeaderButton from '../../Components/HeaderButton';
 import Screen from '../../Components/Screen';
 import { useHasServices } from '../../Hooks/useServices';
+import { useIsSyncSupported } from '../../Hooks/useSync';
 import EmptyHome from './EmptyHome';
 import ServiceList from './ServiceList';
+import SyncBadge from './SyncBadge';
+import SyncRefreshControl from './SyncRefreshControl';
 
 function HomeScreen({ navigation }) {
   const hasServices = useHasServices();
+  const refreshControl = useIsSyncSupported() ? (
+    <SyncRefreshControl />
+  ) : undefined;
   const actions = (
     <>
+      <SyncBadge />
       {hasServices && (
         <HeaderButton
           icon="plus"
@@ -21,7 +28,11 @@ function HomeScreen({ navigation }) {
   );
   return (
     <Screen isTab hasPanel title="Renewkey" actions={actions}>
-      {hasServices ? <ServiceList /> : <EmptyHome />}
+      {hasServices ? (
+        <ServiceList refreshControl={refreshControl} />
+      ) : (
+        <EmptyHome />
+      )}
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { useSettings } from '../../Hooks/useSettings';
 import { spacing } from '../../theme';
 import { createOptions } from '../../Utils/options';
 import ReminderSettings from './ReminderSettings';
+import SyncRow from './SyncRow';
 
 const LOCK_OPTIONS = [
   { value: 0, label: 'Right away' },
@@ -53,8 +54,14 @@ function SettingsScreen({ navigation }) {
           options={APPEARANCE_OPTIONS}
         />
         <SectionHeader title="Your data" />
+        <SyncRow />
         <NavigationRow
-          isFirst
+          icon="swap-vertical"
+          title="Import and export"
+          subtitle="Exports never contain keys"
+          onPress={() => navigation.navigate('ImportExport')}
+        />
+        <NavigationRow
           isLast
           icon="shield-check-outline"
           title="About"
