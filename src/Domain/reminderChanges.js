@@ -21,8 +21,8 @@ function isStillValid(due, { services, secretRefs, settings }) {
 }
 
 /**
- * Returns `{ idsToCancel, remindersToSchedule }` that turn `pending` into the plan for
- * `input`. Android delivers up to an hour late, so a due reminder that is still valid stays.
+ * Returns the `plan` for `input`, and the `idsToCancel` and `remindersToSchedule` that turn
+ * `pending` into it. Android delivers up to an hour late, so a due reminder that is still valid stays.
  */
 export function getReminderChanges(pending, input) {
   const now = input.now.toISOString();
@@ -34,6 +34,7 @@ export function getReminderChanges(pending, input) {
     maxCount: MAX_REMINDER_COUNT - keptDue.length,
   });
   return {
+    plan,
     idsToCancel: pending
       .filter(
         reminder =>

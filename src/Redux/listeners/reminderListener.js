@@ -27,12 +27,15 @@ async function reconcileReminders(store, notifications) {
   store.dispatch(permissionChecked(isPermitted));
   const pending = await notifications.listPending();
   const state = store.getState();
-  const { idsToCancel, remindersToSchedule } = getReminderChanges(pending, {
-    services: Object.values(selectServicesById(state)),
-    secretRefs: Object.values(selectSecretRefsById(state)),
-    settings: selectSettings(state),
-    now: new Date(),
-  });
+  const { plan, idsToCancel, remindersToSchedule } = getReminderChanges(
+    pending,
+    {
+      services: Object.values(selectServicesById(state)),
+      secretRefs: Object.values(selectSecretRefsById(state)),
+      settings: selectSettings(state),
+      now: new Date(),
+    },
+  );
   // Cancelling first keeps the count under the platform's limit.
   for (const notificationId of idsToCancel) {
     await notifications.cancel(notificationId);
@@ -43,9 +46,7 @@ async function reconcileReminders(store, notifications) {
       await notifications.schedule(reminder);
     }
   }
-  store.dispatch(
-    remindersReconciled({ isNeeded: remindersToSchedule.length > 0 }),
-  );
+  store.dispatch(remindersReconciled({ isNeeded: plan.length > 0 }));
 }
 
 /** Keeps the pending notifications equal to the plan, and records taps on them. */
