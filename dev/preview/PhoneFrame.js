@@ -1,11 +1,13 @@
 import React from 'react';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import Icon from '../../src/Components/Icon';
 
+const STATUS_ICONS = ['signal', 'wifi', 'battery'];
 const TALL_PHONE_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 const SHORT_PHONE_INSETS = { top: 20, bottom: 0, left: 0, right: 0 };
 const MIN_TALL_PHONE_HEIGHT = 700;
 
-/** Supplies the insets of a phone as tall as the page. */
+/** Supplies the insets and the status bar of a phone as tall as the page. */
 function PhoneFrame({ children }) {
   const insets =
     document.body.clientHeight >= MIN_TALL_PHONE_HEIGHT
@@ -14,6 +16,14 @@ function PhoneFrame({ children }) {
   return (
     <SafeAreaInsetsContext.Provider value={insets}>
       {children}
+      <div id="status-bar" aria-hidden style={{ height: insets.top }}>
+        <span>9:41</span>
+        <span>
+          {STATUS_ICONS.map(name => (
+            <Icon key={name} name={name} size={16} color="onHeader" />
+          ))}
+        </span>
+      </div>
     </SafeAreaInsetsContext.Provider>
   );
 }

@@ -38,6 +38,21 @@ html {
 [role='dialog'] * {
   scrollbar-width: none;
 }
+#status-bar {
+  position: absolute;
+  inset: 0 0 auto;
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  padding: 0 28px 0 36px;
+  color: white;
+  font: 14px Poppins-SemiBold;
+  pointer-events: none;
+}
+#status-bar span {
+  display: flex;
+  gap: 3px;
+}
 #panel {
   display: none;
 }

@@ -26,40 +26,45 @@ function ListRow({
   ...touchableProps
 }) {
   const isLargeText = useIsLargeText();
+  const lineStyle = !isLargeText && styles.line;
   const content = (
     <>
       {leading}
-      <View style={[styles.columns, isLargeText && styles.stackedColumns]}>
-        <View style={!isLargeText && styles.mainColumn}>
-          <AppText variant="strong" numberOfLines={2}>
+      <View style={styles.texts}>
+        <View style={lineStyle}>
+          {/* A single word, such as an email address, is cut rather than broken. */}
+          <AppText
+            variant="strong"
+            numberOfLines={isLargeText || /\s/.test(title) ? 2 : 1}
+            style={styles.mainText}
+          >
             {title}
           </AppText>
+          {Boolean(value) && (
+            <AppText variant="strong" color={isUrgent ? 'error' : 'text'}>
+              {value}
+            </AppText>
+          )}
+        </View>
+        <View style={lineStyle}>
           {Boolean(subtitle) && (
             <AppText
               accessibilityLabel={subtitleLabel}
               variant={isUrgent ? 'captionStrong' : 'caption'}
               color={isUrgent ? 'error' : 'textSecondary'}
-              numberOfLines={2}
+              numberOfLines={isLargeText ? undefined : 2}
+              style={styles.mainText}
             >
               {subtitle}
             </AppText>
           )}
-          {footer}
+          {Boolean(valueCaption) && (
+            <AppText variant="caption" color="textSecondary">
+              {valueCaption}
+            </AppText>
+          )}
         </View>
-        {Boolean(value || valueCaption) && (
-          <View style={!isLargeText && styles.valueColumn}>
-            {Boolean(value) && (
-              <AppText variant="strong" color={isUrgent ? 'error' : 'text'}>
-                {value}
-              </AppText>
-            )}
-            {Boolean(valueCaption) && (
-              <AppText variant="caption" color="textSecondary">
-                {valueCaption}
-              </AppText>
-            )}
-          </View>
-        )}
+        {footer}
       </View>
       {trailing}
     </>
@@ -93,15 +98,13 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 11,
   },
-  columns: {
-    flex: 1,
+  texts: { flex: 1 },
+  line: {
     flexDirection: 'row',
-    alignItems: 'center',
+    justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  stackedColumns: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
-  mainColumn: { flex: 1 },
-  valueColumn: { maxWidth: '55%', alignItems: 'flex-end' },
+  mainText: { flexShrink: 1 },
   actions: {
     flexDirection: 'row',
     gap: 2,

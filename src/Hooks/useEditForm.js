@@ -8,7 +8,7 @@ import { getUserMessage } from '../Utils/errors';
 
 /**
  * A react-hook-form form that asks before discarding changes.
- * `validate(values)` maps field names to a message or null.
+ * `validate(values)` maps field names, in screen order, to a message or null.
  * `save(values)` persists them; `onSaved` then leaves the screen.
  */
 export function useEditForm({
@@ -25,6 +25,8 @@ export function useEditForm({
   const isSaving = useRef(false);
   const form = useForm({
     defaultValues,
+    // Its own focusing follows mount order, which puts a conditional field last.
+    shouldFocusError: false,
     resolver: values => ({
       values,
       errors: mapValues(pickBy(validate(values)), message => ({
@@ -71,7 +73,9 @@ export function useEditForm({
 
   return {
     form,
-    submit: form.handleSubmit(saveValues),
+    submit: form.handleSubmit(saveValues, errors =>
+      form.setFocus(Object.keys(errors)[0]),
+    ),
     isSubmitting: form.formState.isSubmitting,
     leaveForm,
     isDiscardPending: blockedAction !== null,

@@ -13,7 +13,10 @@ import { spacing } from '../../theme';
 
 const STATEMENTS = [
   { icon: 'eye-off-outline', message: 'No ads, no tracking and no analytics.' },
-  { icon: 'server-off', message: 'No server of ours. We never see your data.' },
+  {
+    icon: 'cloud-off-outline',
+    message: 'No server of ours. We never see your data.',
+  },
   {
     icon: 'key-outline',
     message: 'Keys and passwords are stored only in the keychain.',

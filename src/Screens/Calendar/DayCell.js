@@ -5,10 +5,12 @@ import ServiceIcon from '../../Components/ServiceIcon';
 import Touchable from '../../Components/Touchable';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { formatDate, getDayOfMonth } from '../../Domain/dates';
+import { useIsSmallScreen } from '../../Hooks/useIsSmallScreen';
 import { MAX_FIXED_FONT_SCALE, radius } from '../../theme';
 import { formatCount } from '../../Utils/text';
 
 const ICON_SIZE = 17;
+const SMALL_ICON_SIZE = 14;
 const MAX_ICON_COUNT = 2;
 const MAX_SHOWN_OVERFLOW = 9;
 
@@ -21,6 +23,7 @@ function getDayColor(isSelected, isToday) {
 
 function DayCell({ date, charges = [], isToday, isSelected, onSelect }) {
   const styles = useStyles();
+  const iconSize = useIsSmallScreen() ? SMALL_ICON_SIZE : ICON_SIZE;
   const shownCharges = charges.slice(
     0,
     charges.length > MAX_ICON_COUNT ? 1 : MAX_ICON_COUNT,
@@ -49,7 +52,7 @@ function DayCell({ date, charges = [], isToday, isSelected, onSelect }) {
             key={service.id}
             name={service.name}
             catalogId={service.catalogId}
-            size={ICON_SIZE}
+            size={iconSize}
           />
         ))}
         {overflowCount > 0 && (

@@ -5,6 +5,7 @@ import Badge from '../../Components/Badge';
 import Button from '../../Components/Button';
 import CardSegment from '../../Components/CardSegment';
 import IconButton from '../../Components/IconButton';
+import IconCircle from '../../Components/IconCircle';
 import ListRow from '../../Components/ListRow';
 import {
   PASSKEY_LOCATION_LABELS,
@@ -12,10 +13,12 @@ import {
 } from '../../Constants/labels';
 import { useAccountActions } from '../../Hooks/useAccountActions';
 import { useSecretRef } from '../../Hooks/useCard';
+import { useIsSmallScreen } from '../../Hooks/useIsSmallScreen';
 import { spacing } from '../../theme';
 import { joinParts } from '../../Utils/text';
 import SecretRow from './SecretRow';
 
+const ROLE_ICONS = { admin: 'shield-account-outline', user: 'account-outline' };
 const METHOD_BADGES = {
   password: { icon: 'form-textbox-password', tone: 'neutral' },
   authenticator: { icon: 'cellphone-key', tone: 'primary' },
@@ -25,6 +28,7 @@ const METHOD_BADGES = {
 
 function AccountCard({ account }) {
   const navigation = useNavigation();
+  const isSmallScreen = useIsSmallScreen();
   const passwordRef = useSecretRef(account.passwordRefId);
   const { copyText, openShortcut } = useAccountActions();
   const {
@@ -56,6 +60,9 @@ function AccountCard({ account }) {
     <View style={styles.card}>
       <CardSegment isFirst>
         <ListRow
+          leading={
+            !isSmallScreen && <IconCircle icon={ROLE_ICONS[account.role]} />
+          }
           title={username}
           subtitle={accountId && `Account ID ${accountId}`}
           label={`${username}, copy account ID ${accountId}`}

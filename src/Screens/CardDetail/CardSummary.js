@@ -36,7 +36,7 @@ function CardSummary({ service }) {
               {joinParts([service.plan, CATEGORY_LABELS[service.category]])}
             </AppText>
           </View>
-          <View accessible>
+          <View accessible style={styles.cost}>
             {Boolean(value) && (
               <AppText
                 variant="title"
@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
+  cost: { alignItems: 'flex-end' },
   names: { flexShrink: 1 },
 });
 

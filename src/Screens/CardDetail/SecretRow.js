@@ -74,7 +74,7 @@ function SecretRow({
       )}
     </>
   );
-  const stateText = item ? `hides in ${secondsLeft} s` : MASK;
+  const stateText = item ? `hides in ${secondsLeft}\u00A0s` : MASK;
 
   return (
     <View>
@@ -84,9 +84,9 @@ function SecretRow({
         subtitleLabel={
           item || problem ? undefined : joinParts([kindLabel, 'hidden'])
         }
-        footer={footer}
         actions={actions}
       />
+      {footer}
       {problem && (
         <Notice
           tone={isUnreadable ? 'error' : 'warning'}
@@ -124,7 +124,7 @@ function SecretRow({
 
 const styles = StyleSheet.create({
   block: { gap: spacing.sm, marginBottom: 14 },
-  idLink: { alignItems: 'flex-start', marginTop: -spacing.md },
+  idLink: { alignItems: 'flex-start', marginTop: -10 },
 });
 
 export default SecretRow;

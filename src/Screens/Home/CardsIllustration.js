@@ -2,10 +2,14 @@ import React from 'react';
 import { View } from 'react-native';
 import Icon from '../../Components/Icon';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { useIsSmallScreen } from '../../Hooks/useIsSmallScreen';
 import { radius, spacing } from '../../theme';
 
 function CardsIllustration() {
   const styles = useStyles();
+  if (useIsSmallScreen()) {
+    return null;
+  }
   return (
     <View aria-hidden style={styles.stack}>
       {[styles.backCard, styles.middleCard, styles.frontCard].map(
