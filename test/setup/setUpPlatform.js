@@ -1,3 +1,12 @@
+import { Platform } from 'react-native';
+import { dependencies } from '../../package.json';
+
+// The preset reports version 1000.0.0, for which the stack navigator uses a deprecated API.
+const [major, minor, patch] = dependencies['react-native']
+  .split('.')
+  .map(Number);
+Platform.constants.reactNativeVersion = { major, minor, patch };
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
