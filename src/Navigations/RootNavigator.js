@@ -16,6 +16,7 @@ import CardDetailScreen from '../Screens/CardDetail/CardDetailScreen';
 import EditAccountScreen from '../Screens/EditAccount/EditAccountScreen';
 import EditCardScreen from '../Screens/EditCard/EditCardScreen';
 import EditKeyScreen from '../Screens/EditKey/EditKeyScreen';
+import ImportExportScreen from '../Screens/ImportExport/ImportExportScreen';
 import LicensesScreen from '../Screens/Licenses/LicensesScreen';
 import TabNavigator from './TabNavigator';
 
@@ -66,6 +67,7 @@ function RootNavigator() {
         <Stack.Screen name="EditCard" component={EditCardScreen} />
         <Stack.Screen name="EditKey" component={EditKeyScreen} />
         <Stack.Screen name="EditAccount" component={EditAccountScreen} />
+        <Stack.Screen name="ImportExport" component={ImportExportScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />
       </Stack.Navigator>

@@ -21,6 +21,11 @@ function EmptyHome() {
           title="Add service"
           onPress={() => navigation.navigate('AddService')}
         />
+        <Button
+          variant="plain"
+          title="Import from a file"
+          onPress={() => navigation.navigate('ImportExport')}
+        />
       </EmptyState>
     </ScrollPage>
   );

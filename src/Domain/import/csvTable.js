@@ -1,0 +1,111 @@
+import Papa from 'papaparse';
+import { MAX_CREDENTIAL_COUNT } from '../../Constants/limits';
+import { UserError } from '../../Utils/errors';
+import { compactName, matchHeader } from './columns';
+import { assertRowCount } from './entries';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_LENGTH = 16 * 1024;
+const HEADER_SEARCH_ROW_COUNT = 20;
+// Each unbalanced quote costs one more pass over the rest of the file.
+const MAX_QUOTE_ERROR_COUNT = 50;
+
+const hasContent = cells => cells.some(cell => cell.trim() !== '');
+
+/** The row and the delimiter that give the most known columns, or null. */
+export function findHeader(text) {
+  const prefix = text.slice(0, HEADER_SEARCH_LENGTH);
+  let bestHeader = null;
+  for (const delimiter of DELIMITERS) {
+    const { data, meta } = Papa.parse(prefix, { delimiter });
+    const candidates = data.filter(hasContent);
+    for (const cells of candidates.slice(0, HEADER_SEARCH_ROW_COUNT)) {
+      const header = matchHeader(cells);
+      const fieldCount = Object.keys(header?.indexes ?? {}).length;
+      if (fieldCount > (bestHeader?.fieldCount ?? 0)) {
+        bestHeader = {
+          ...header,
+          fieldCount,
+          delimiter,
+          // A file can mix LF and CRLF, so both are split at the LF.
+          newline: meta.linebreak === '\r' ? '\r' : '\n',
+          rowNumber: data.indexOf(cells) + 1,
+        };
+      }
+    }
+  }
+  return bestHeader;
+}
+
+/** Calls `onRow(cells)` up to the first malformed row. Returns that row's offset, or -1. */
+function parseUntilError(text, { delimiter, newline }, onRow) {
+  let rowOffset = 0;
+  let errorOffset = -1;
+  Papa.parse(text, {
+    delimiter,
+    newline,
+    step({ data: cells, errors, meta }, parser) {
+      if (errors.length > 0) {
+        errorOffset = rowOffset;
+        parser.abort();
+        return;
+      }
+      const rowEnd = text.slice(
+        Math.max(rowOffset, meta.cursor - 3),
+        meta.cursor,
+      );
+      if (/(^|[^"])\r\n$/.test(rowEnd) || cells.at(-1).endsWith('"\r')) {
+        cells.push(cells.pop().replace(/\r$/, ''));
+      }
+      rowOffset = meta.cursor;
+      onRow(cells);
+    },
+  });
+  return errorOffset;
+}
+
+function isRepeatedHeader(cells, { titles }) {
+  return titles.every(
+    (title, index) => compactName(cells[index] ?? '') === compactName(title),
+  );
+}
+
+/** The non-empty rows under `header`, as `{ rowNumber, cells }` or `{ rowNumber, error }`. */
+export function readTableRows(text, header) {
+  const rows = [];
+  let rowNumber = 0;
+
+  function addRow(cells) {
+    rowNumber += 1;
+    const isSkipped =
+      rowNumber <= header.rowNumber ||
+      !hasContent(cells) ||
+      (cells[0].trim() === header.titles[0] &&
+        header.fieldCount > 1 &&
+        isRepeatedHeader(cells, header));
+    if (isSkipped) {
+      return;
+    }
+    // Shifted cells could put a password in another column.
+    const error = hasContent(cells.slice(header.titles.length))
+      ? 'It has more cells than the header. Put quotes around text that contains the separator.'
+      : null;
+    rows.push({ rowNumber, cells, error });
+    assertRowCount(rows.length, MAX_CREDENTIAL_COUNT, 'rows');
+  }
+
+  let remainingText = text;
+  for (let count = 0; count <= MAX_QUOTE_ERROR_COUNT; count += 1) {
+    const errorOffset = parseUntilError(remainingText, header, addRow);
+    if (errorOffset < 0) {
+      return rows;
+    }
+    rowNumber += 1;
+    rows.push({ rowNumber, error: 'A quotation mark isn’t closed.' });
+    const lineEnd = remainingText.indexOf(header.newline, errorOffset);
+    remainingText = lineEnd < 0 ? '' : remainingText.slice(lineEnd + 1);
+  }
+  throw new UserError(
+    'Many rows have a quotation mark that isn’t closed. Open the file in a spreadsheet and save it as CSV again.',
+  );
+}
