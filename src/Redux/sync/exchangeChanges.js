@@ -1,7 +1,11 @@
 import chunk from 'lodash-es/chunk';
 import maxBy from 'lodash-es/maxBy';
 import { parseEntry } from '../../Domain/cloudEntries';
-import { selectPushableIds, selectSyncState } from '../selectors/sync';
+import {
+  selectDirtyIds,
+  selectPushableIds,
+  selectSyncState,
+} from '../selectors/sync';
 import { createChangeBuffer } from './changeBuffer';
 
 const PUSH_BATCH_SIZE = 400;
@@ -81,20 +85,22 @@ async function pushDirtyRecords(context, buffer) {
 }
 
 async function pullAndPush(context, buffer) {
-  const hasPushableIds = () => selectPushableIds(context.getState()).length > 0;
+  const { getState } = context;
   recheckInvalidEntries(context, buffer);
   await pullPages(context, buffer);
-  if (!hasPushableIds()) {
+  if (selectDirtyIds(getState()).length === 0) {
     return;
   }
   // The account is on disk before the first upload, so a later switch is noticed.
-  const isLinked = selectSyncState(context.getState()).cloudAccountId !== null;
+  const isLinked = selectSyncState(getState()).cloudAccountId !== null;
   if (buffer.hasChanges() || !isLinked) {
     await buffer.commit();
   }
-  await pushDirtyRecords(context, buffer);
-  // Moves the cursor past the pushes, so the next sync has nothing to commit.
-  await pullPages(context, buffer);
+  if (selectPushableIds(getState()).length > 0) {
+    await pushDirtyRecords(context, buffer);
+    // Moves the cursor past the pushes, so the next sync has nothing to commit.
+    await pullPages(context, buffer);
+  }
 }
 
 /**
