@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useStore } from 'react-redux';
 import { parseImportFile } from '../Domain/import/parseImportFile';
+import { selectIsLocked } from '../Redux/selectors/session';
 import { pickImportFile, reviewImport } from '../Redux/thunks/importFiles';
 import { getUserMessage } from '../Utils/errors';
 import { useIsLocked } from './useLock';
@@ -18,7 +19,7 @@ function parseFile(file, answers) {
  * state, which survives a lock and is dropped by `reset` and on unmount.
  */
 export function useImportFile() {
-  const dispatch = useDispatch();
+  const { dispatch, getState } = useStore();
   const isLocked = useIsLocked();
   const [state, setState] = useState({});
   const { file, answers, targetCard, items, message, isPicking } = state;
@@ -45,12 +46,14 @@ export function useImportFile() {
       isCurrent && setState(current => ({ ...current, ...changes }));
     dispatch(reviewImport(parsedFile, targetCard)).then(
       result => finish({ items: result }),
-      error => finish({ message: getUserMessage(error) }),
+      error =>
+        !selectIsLocked(getState()) &&
+        finish({ message: getUserMessage(error) }),
     );
     return () => {
       isCurrent = false;
     };
-  }, [dispatch, needsItems, isLocked, parsedFile, targetCard]);
+  }, [dispatch, getState, needsItems, isLocked, parsedFile, targetCard]);
 
   async function pickFile() {
     update({ isPicking: true });

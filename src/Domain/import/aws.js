@@ -69,7 +69,7 @@ export function getAwsProfileRows(text) {
     if (profileName) {
       rows.push({ rowNumber: index + 1, fields: { username: profileName } });
     } else if (field && rows.length > 0) {
-      rows.at(-1).fields[field] = value;
+      rows[rows.length - 1].fields[field] = value;
     }
   });
   return rows;

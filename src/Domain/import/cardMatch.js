@@ -4,7 +4,6 @@
 // 'completes' a stored card without a contract gets the entry's
 // 'sameName'  a new card, though one with that name and other terms is stored
 // 'repeat'    an earlier row has the same contract
-import pick from 'lodash-es/pick';
 import { MAX_NAME_LENGTH } from '../../Constants/limits';
 import { getCatalogEntry } from '../catalog';
 import { describeCycle } from '../cycle';
@@ -12,11 +11,11 @@ import { createService } from '../records';
 import { normalizeText } from '../search';
 import { findEntryByNameWithPlan, getHost } from './catalogMatch';
 import { compactName } from './columns';
-import { SERVICE_FIELD_NAMES, truncateText } from './entries';
+import { getServiceFields, truncateText } from './entries';
 
 const SECOND_LEVEL_SUFFIX = /\.(co|com|org|net|ac|gov)\.[a-z]{2}$|\.[^.]+$/;
 
-const createCard = entry => createService(pick(entry, SERVICE_FIELD_NAMES));
+const createCard = entry => createService(getServiceFields(entry));
 
 export function createNamedCard(name) {
   const catalogEntry = findEntryByNameWithPlan(name);

@@ -68,6 +68,9 @@ const CONTRACT_FIELDS = [
   'plan',
 ];
 
+// With one of these, the notes are a vault's, whatever other columns there are.
+const PASSWORD_MANAGER_NAMES = ['otpauth', 'logintotp', 'loginuri', 'reprompt'];
+
 const SECRET_WORD = /pass(word|code|phrase)|secret|token|key|pin\b|credential/i;
 const KEY_COLUMN =
   /(password|passcode|passphrase|secret|token|key|\bpin)\W*\d*$/i;
@@ -88,6 +91,12 @@ function createFormat(kind, columns, isMatch) {
 
 // The first format that matches a header is its format.
 const FORMATS = [
+  createFormat(
+    'logins',
+    LOGIN_COLUMNS,
+    (has, names) =>
+      has('name') && names.some(name => PASSWORD_MANAGER_NAMES.includes(name)),
+  ),
   createFormat(
     'spreadsheet',
     SPREADSHEET_COLUMNS,
@@ -133,7 +142,7 @@ export function matchHeader(cells) {
         }
       }
     }
-    if (isMatch(field => field in indexes)) {
+    if (isMatch(field => field in indexes, fullNames)) {
       return { kind, titles, indexes };
     }
   }

@@ -8,9 +8,15 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 16 * 1024;
 const HEADER_SEARCH_ROW_COUNT = 20;
 // Each unbalanced quote costs one more pass over the rest of the file.
-const MAX_QUOTE_ERROR_COUNT = 50;
+const MAX_QUOTE_ERROR_COUNT = 100;
 
 const hasContent = cells => cells.some(cell => cell.trim() !== '');
+
+/** A file typed as "a, b" would otherwise get a space in front of each password. */
+function removeSeparatorSpaces(text, delimiter) {
+  const cellStart = new RegExp(`(?:^|([${delimiter}]) ?)((?:"[^"]*")*)`, 'gm');
+  return text.replace(cellStart, '$1$2');
+}
 
 /** The row and the delimiter that give the most known columns, or null. */
 export function findHeader(text) {
@@ -22,11 +28,16 @@ export function findHeader(text) {
     for (const cells of candidates.slice(0, HEADER_SEARCH_ROW_COUNT)) {
       const header = matchHeader(cells);
       const fieldCount = Object.keys(header?.indexes ?? {}).length;
-      if (fieldCount > (bestHeader?.fieldCount ?? 0)) {
+      // One matching word further down is data, whose cells must not show as column titles.
+      const isPlausible = fieldCount > 1 || cells === candidates[0];
+      if (isPlausible && fieldCount > (bestHeader?.fieldCount ?? 0)) {
         bestHeader = {
           ...header,
           fieldCount,
           delimiter,
+          isSpaced:
+            cells.length > 1 &&
+            cells.slice(1).every(cell => cell.startsWith(' ')),
           // A file can mix LF and CRLF, so both are split at the LF.
           newline: meta.linebreak === '\r' ? '\r' : '\n',
           rowNumber: data.indexOf(cells) + 1,
@@ -37,16 +48,16 @@ export function findHeader(text) {
   return bestHeader;
 }
 
-/** Calls `onRow(cells)` up to the first malformed row. Returns that row's offset, or -1. */
+/** Calls `onRow(cells)` up to the first malformed row. Returns `{ offset, errorCount }` for that row, or null. */
 function parseUntilError(text, { delimiter, newline }, onRow) {
   let rowOffset = 0;
-  let errorOffset = -1;
+  let malformedRow = null;
   Papa.parse(text, {
     delimiter,
     newline,
     step({ data: cells, errors, meta }, parser) {
       if (errors.length > 0) {
-        errorOffset = rowOffset;
+        malformedRow = { offset: rowOffset, errorCount: errors.length };
         parser.abort();
         return;
       }
@@ -54,14 +65,18 @@ function parseUntilError(text, { delimiter, newline }, onRow) {
         Math.max(rowOffset, meta.cursor - 3),
         meta.cursor,
       );
-      if (/(^|[^"])\r\n$/.test(rowEnd) || cells.at(-1).endsWith('"\r')) {
+      // The CR of a CRLF stays in the last cell, unless that cell is quoted.
+      if (
+        /(^|[^"])\r\n$/.test(rowEnd) ||
+        cells[cells.length - 1].endsWith('"\r')
+      ) {
         cells.push(cells.pop().replace(/\r$/, ''));
       }
       rowOffset = meta.cursor;
       onRow(cells);
     },
   });
-  return errorOffset;
+  return malformedRow;
 }
 
 function isRepeatedHeader(cells, { titles }) {
@@ -94,15 +109,19 @@ export function readTableRows(text, header) {
     assertRowCount(rows.length, MAX_CREDENTIAL_COUNT, 'rows');
   }
 
-  let remainingText = text;
-  for (let count = 0; count <= MAX_QUOTE_ERROR_COUNT; count += 1) {
-    const errorOffset = parseUntilError(remainingText, header, addRow);
-    if (errorOffset < 0) {
+  let remainingText = header.isSpaced
+    ? removeSeparatorSpaces(text, header.delimiter)
+    : text;
+  let quoteErrorCount = 0;
+  while (quoteErrorCount <= MAX_QUOTE_ERROR_COUNT) {
+    const malformedRow = parseUntilError(remainingText, header, addRow);
+    if (!malformedRow) {
       return rows;
     }
+    quoteErrorCount += malformedRow.errorCount;
     rowNumber += 1;
     rows.push({ rowNumber, error: 'A quotation mark isn’t closed.' });
-    const lineEnd = remainingText.indexOf(header.newline, errorOffset);
+    const lineEnd = remainingText.indexOf(header.newline, malformedRow.offset);
     remainingText = lineEnd < 0 ? '' : remainingText.slice(lineEnd + 1);
   }
   throw new UserError(

@@ -47,7 +47,7 @@ const getCodesBySymbol = once(() => {
   const codesBySymbol = new Map();
   for (const code of CURRENCY_CODES) {
     const { name, symbols } = getCurrency(code);
-    for (const symbol of [name, ...symbols].map(normalizeSymbol)) {
+    for (const symbol of new Set([name, ...symbols].map(normalizeSymbol))) {
       codesBySymbol.set(symbol, [...(codesBySymbol.get(symbol) ?? []), code]);
     }
   }

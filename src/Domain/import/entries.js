@@ -10,7 +10,13 @@ import { isValidShortcutUrl, normalizeShortcutUrl } from '../shortcutUrl';
 const { id, createdAt, updatedAt, deletedAt, ...SERVICE_DEFAULTS } =
   createService({ id: '', name: '' });
 
-export const SERVICE_FIELD_NAMES = Object.keys(SERVICE_DEFAULTS);
+export function getServiceFields(entry) {
+  const fields = {};
+  for (const fieldName in SERVICE_DEFAULTS) {
+    fields[fieldName] = entry[fieldName];
+  }
+  return fields;
+}
 
 export function createEntry(fields) {
   return { ...SERVICE_DEFAULTS, keys: [], accounts: [], ...fields };

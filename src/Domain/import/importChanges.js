@@ -7,7 +7,7 @@ import {
   updateRecord,
 } from '../records';
 import { hasContract } from './cardMatch';
-import { SERVICE_FIELD_NAMES } from './entries';
+import { getServiceFields } from './entries';
 import { getRestoredRecords } from './restore';
 
 const ACCOUNT_FIELD_NAMES = [
@@ -30,7 +30,7 @@ function getCardRecords({ card, contract }, data) {
   }
   return [
     updateRecord(stored, {
-      ...pick(contract, SERVICE_FIELD_NAMES),
+      ...getServiceFields(contract),
       name: stored.name,
       catalogId: stored.catalogId ?? contract.catalogId,
       category:

@@ -23,8 +23,10 @@ const BITWARDEN_TEXT_FIELD_TYPES = [0, 1];
 
 function getTitle({ name, username }, host, urls) {
   // Apple Passwords appends the username.
-  const suffix = ` (${username})`;
-  const title = name.endsWith(suffix) ? name.slice(0, -suffix.length) : name;
+  const suffix = `(${username})`;
+  const title = name.endsWith(suffix)
+    ? name.slice(0, -suffix.length).trim()
+    : name;
   return title || host || ANDROID_URL.exec(urls[0] ?? '')?.[1] || '';
 }
 
@@ -87,12 +89,10 @@ function readLogin(login) {
 /** Bitwarden writes "name: value" lines; any other line continues the value above it. */
 function parseCustomFields(text) {
   const fields = [];
+  let isInsideBlock = false;
   for (const line of text ? text.split(/\r?\n/) : []) {
     const match = /^(.{0,80}?): (.*)$/.exec(line);
-    const lastField = fields.at(-1);
-    const isInsideBlock =
-      lastField?.value.startsWith('-----BEGIN') &&
-      !lastField.value.includes('-----END');
+    const lastField = fields[fields.length - 1];
     if (lastField && (!match || isInsideBlock)) {
       lastField.value += `\n${line}`;
     } else {
@@ -101,6 +101,10 @@ function parseCustomFields(text) {
         value: match?.[2] ?? line,
       });
     }
+    // The headers of a PEM block look like fields.
+    isInsideBlock =
+      (isInsideBlock || line.includes('-----BEGIN')) &&
+      !line.includes('-----END');
   }
   return fields;
 }
@@ -110,7 +114,7 @@ export function readLoginRows(rows) {
     readLogin({
       name: (fields.name ?? '').trim(),
       username: (fields.username ?? '').trim(),
-      password: fields.password,
+      password: fields.password ?? '',
       urls: (fields.url ?? '').split(/,(?=\s*\w+:\/\/)|\s+/).filter(Boolean),
       notes: (fields.notes ?? '').replace(/\r\n/g, '\n'),
       customFields: [...parseCustomFields(fields.customFields), ...keyCells],

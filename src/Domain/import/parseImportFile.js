@@ -12,6 +12,8 @@ import { readBitwardenItems, readLoginRows } from './logins';
 import { readSpreadsheetRows } from './spreadsheet';
 import { getWallosDataRows, unescapeWallosFields } from './wallos';
 
+const MAX_JSON_COLUMN_COUNT = 100;
+
 export const FILE_MESSAGES = {
   tooLarge: `This file is over ${MAX_IMPORT_BYTES / 1024 / 1024} MB, the most that Renewkey reads. Export a smaller part, or leave out images.`,
   notText:
@@ -74,7 +76,7 @@ function readJsonArray(objects, askQuestion) {
         typeof object === 'object' ? Object.keys(object ?? {}) : [],
       ),
     ),
-  ];
+  ].slice(0, MAX_JSON_COLUMN_COUNT);
   const header = matchHeader(titles);
   if (!header) {
     throw new UserError(

@@ -1,6 +1,7 @@
 // A review item is one checkbox: `{ id, card, title, subtitle, badges, isSelectable,
 // isPreselected, overwriteCount }` and what to save: `keys` and `accounts`, or `restore`.
 import sortBy from 'lodash-es/sortBy';
+import { memoizeByValue } from '../../Utils/memoize';
 import { formatCount, joinParts } from '../../Utils/text';
 import { describeCycle } from '../cycle';
 import { formatDate } from '../dates';
@@ -9,6 +10,9 @@ import { isLive } from '../records';
 import { matchContracts, matchLogins } from './cardMatch';
 
 const CONTRACT_SOURCES = ['spreadsheet', 'wallos', 'renewkeyCsv'];
+
+// One moment per row is too slow on Hermes.
+const formatRenewalDate = memoizeByValue(formatDate);
 
 export const BADGES = {
   stored: { text: 'Already in Renewkey', icon: 'check' },
@@ -63,14 +67,14 @@ function describeContract(entry) {
   return joinParts([
     entry.status === 'cancelled' && 'Cancelled',
     charge ?? (price === 0 ? 'Free' : 'No price'),
-    nextRenewal && formatDate(nextRenewal),
+    nextRenewal && formatRenewalDate(nextRenewal),
     describeCredentialCounts(entry.keys.length, entry.accounts.length),
   ]);
 }
 
 function describeLogin({ name, keys, accounts }) {
   const keyText =
-    keys.length === 1 && keys[0].label !== name
+    accounts.length === 0 && keys.length === 1 && keys[0].label !== name
       ? keys[0].label
       : describeCredentialCounts(keys.length, 0);
   return joinParts([accounts[0]?.username, keyText]);

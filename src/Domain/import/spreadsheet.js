@@ -9,6 +9,7 @@ import {
   findEntryByNameWithPlan,
   getHost,
 } from './catalogMatch';
+import { compactName } from './columns';
 import { createDateReader } from './dateCells';
 import {
   assertRowCount,
@@ -63,7 +64,7 @@ function getRenewalField(text) {
 function normalizeFields(fields) {
   const values = { ...fields };
   for (const field of VALUE_FIELDS) {
-    const text = (fields[field] ?? '').trim();
+    const text = fields[field] ? fields[field].normalize('NFKC').trim() : '';
     values[field] = EMPTY_MARK.test(text) ? '' : text;
   }
   if (values.renewal) {
@@ -110,11 +111,13 @@ function readSchedule(values, { readDate, isOwnExport }) {
     1,
     31,
   );
+  const anchorDate =
+    readDate(values.anchorDate, 'The anchor date') ?? nextRenewal;
   return {
     nextRenewal,
     renewalAnchorDay:
       anchorDay ??
-      (nextRenewal && !isOwnExport ? getDayOfMonth(nextRenewal) : null),
+      (anchorDate && !isOwnExport ? getDayOfMonth(anchorDate) : null),
     trialEndDate: readDate(values.trialEndDate, 'The trial end'),
     firstChargeDate: readDate(values.firstChargeDate, 'The first charge'),
     renewalMode: words.readRenewalMode(values.renewalMode),
@@ -170,7 +173,7 @@ function readService({ values, keyCells = [] }, context) {
   const readCell = (text, title, maxLength) =>
     readText(unescapeCell((text ?? '').trim()), title, maxLength);
   const name = readCell(values.name, 'A name', limits.MAX_NAME_LENGTH);
-  if (!name) {
+  if (!name || (!isOwnExport && compactName(name) === '')) {
     throw new UserError('It has no name.');
   }
   if (!isOwnExport && TOTAL_NAME.test(name)) {

@@ -2,7 +2,6 @@ import mapValues from 'lodash-es/mapValues';
 import unescapeHtml from 'lodash-es/unescape';
 import { MAX_REMINDER_DAYS } from '../../Constants/limits';
 import { UserError } from '../../Utils/errors';
-import { getDayOfMonth, isValidDate } from '../dates';
 import { toArray, toText } from './entries';
 
 const SUPPORTED_VERSION = 1;
@@ -50,16 +49,13 @@ export function getWallosDataRows(data) {
   const getPaymentMethod = createLookup(data.payment_methods, 'name');
   return toArray(data.subscriptions).map((value, index) => {
     const subscription = value ?? {};
-    const anchorDate = subscription.anchor_date;
     const fields = {
       name: subscription.name,
       price: subscription.price,
       currency: getCurrencyCode(subscription.currency_id ?? data.main_currency),
       cycle: getCycleText(subscription),
       nextRenewal: subscription.next_payment,
-      renewalAnchorDay: isValidDate(anchorDate)
-        ? getDayOfMonth(anchorDate)
-        : '',
+      anchorDate: subscription.anchor_date,
       renewalMode: subscription.auto_renew,
       status: /^(true|1)$/i.test(toText(subscription.inactive))
         ? 'cancelled'

@@ -79,7 +79,7 @@ function ResultStep({
         <EmptyState {...getState(result)} />
       </View>
       <View style={styles.notices}>
-        {hasSecrets(parsedFile) && !file.isPasted && (
+        {hasSecrets(parsedFile) && !file.isPasted && result.savedCount > 0 && (
           <Notice
             icon="delete-alert-outline"
             title="Delete the original file"
