@@ -1,6 +1,6 @@
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import React from 'react';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import Icon from '../../src/Components/Icon';
 
 const STATUS_ICONS = ['signal', 'wifi', 'battery'];
 const TALL_PHONE_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
@@ -20,7 +20,12 @@ function PhoneFrame({ children }) {
         <span>9:41</span>
         <span>
           {STATUS_ICONS.map(name => (
-            <Icon key={name} name={name} size={16} color="onHeader" />
+            <MaterialDesignIcons
+              key={name}
+              name={name}
+              size={16}
+              color="white"
+            />
           ))}
         </span>
       </div>

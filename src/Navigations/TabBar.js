@@ -7,11 +7,11 @@ import { createThemedStyles } from '../context/ThemeContext';
 import { MAX_FIXED_FONT_SCALE, spacing } from '../theme';
 
 const TAB_ICONS = {
-  Home: 'view-dashboard',
-  Calendar: 'calendar-month',
-  Keys: 'key',
-  Spending: 'chart-box',
-  Settings: 'cog',
+  Home: { selected: 'view-dashboard', idle: 'view-dashboard-outline' },
+  Calendar: { selected: 'calendar-month', idle: 'calendar-month-outline' },
+  Keys: { selected: 'key', idle: 'key-outline' },
+  Spending: { selected: 'chart-box', idle: 'chart-box-outline' },
+  Settings: { selected: 'cog', idle: 'cog-outline' },
 };
 
 function TabBar({ state, navigation, insets }) {
@@ -43,7 +43,7 @@ function TabBar({ state, navigation, insets }) {
             style={styles.tab}
           >
             <Icon
-              name={`${TAB_ICONS[route.name]}${isSelected ? '' : '-outline'}`}
+              name={TAB_ICONS[route.name][isSelected ? 'selected' : 'idle']}
               size={24}
               color={color}
             />
