@@ -1,4 +1,4 @@
-import sortBy from 'lodash-es/sortBy';
+import { memoizeByReference } from '../Utils/memoize';
 import { describeExpiry, isExpiryNear } from './keyExpiry';
 import { isLive } from './records';
 import { normalizeText } from './search';
@@ -16,34 +16,46 @@ function createEntry(serviceEntry, title, secretRef, account) {
   };
 }
 
-/**
- * One entry per key and account, in the order of `serviceEntries`. A key's `account`
- * is null, and so is the `secretRef` of an account with no password.
- */
-export function getCredentialEntries(
-  serviceEntries,
-  credentialsByServiceId,
-  secretRefsById,
-) {
-  return serviceEntries.flatMap(serviceEntry => {
-    const { keys = [], accounts = [] } =
-      credentialsByServiceId[serviceEntry.service.id] ?? {};
-    const keyEntries = keys.map(key =>
-      createEntry(serviceEntry, key.label, key, null),
-    );
-    const accountEntries = accounts.map(account => {
-      const passwordRef = secretRefsById[account.passwordRefId];
-      return createEntry(
+// Keys come before accounts. lodash's sortBy costs more to set up than these short lists take to sort.
+function compareEntries(first, second) {
+  if (Boolean(first.account) !== Boolean(second.account)) {
+    return first.account ? 1 : -1;
+  }
+  return (
+    Number(first.sortKey > second.sortKey) -
+    Number(first.sortKey < second.sortKey)
+  );
+}
+
+function getEntriesOfService(serviceEntry, { keys, accounts }, secretRefsById) {
+  const entries = keys.map(key =>
+    createEntry(serviceEntry, key.label, key, null),
+  );
+  for (const account of accounts) {
+    const passwordRef = secretRefsById[account.passwordRefId];
+    entries.push(
+      createEntry(
         serviceEntry,
         account.username,
         isLive(passwordRef) ? passwordRef : null,
         account,
-      );
-    });
-    return [
-      ...sortBy(keyEntries, 'sortKey'),
-      ...sortBy(accountEntries, 'sortKey'),
-    ];
+      ),
+    );
+  }
+  return entries.sort(compareEntries);
+}
+
+/**
+ * Returns a function from a service entry to one entry per key and account. It caches,
+ * so editing one service rebuilds only that service's entries. A key's `account` is
+ * null, and so is the `secretRef` of an account with no password.
+ */
+export function createCredentialIndex(credentialsByServiceId, secretRefsById) {
+  return memoizeByReference(serviceEntry => {
+    const credentials = credentialsByServiceId[serviceEntry.service.id];
+    return credentials
+      ? getEntriesOfService(serviceEntry, credentials, secretRefsById)
+      : [];
   });
 }
 

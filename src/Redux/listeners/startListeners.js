@@ -1,3 +1,4 @@
+import { startIndexListener } from './indexListener';
 import { startKeychainDeletionListener } from './keychainDeletionListener';
 import { startLockListener } from './lockListener';
 import { startReminderListener } from './reminderListener';
@@ -15,6 +16,7 @@ const LISTENERS = [
   startReminderListener,
   startSyncListener,
   startTemporaryFileListener,
+  startIndexListener,
 ];
 
 /** Returns the function that stops them all. */

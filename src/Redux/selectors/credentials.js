@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import {
   getAttentionReasons,
-  getCredentialEntries,
+  createCredentialIndex,
 } from '../../Domain/credentialList';
 import {
   selectCredentialsByServiceId,
@@ -10,9 +10,15 @@ import {
 } from './records';
 import { selectSecretProblems, selectToday } from './session';
 
+const selectCredentialIndex = createSelector(
+  [selectCredentialsByServiceId, selectSecretRefsById],
+  createCredentialIndex,
+);
+
+/** Every key and account, A–Z by service. */
 export const selectCredentialEntries = createSelector(
-  [selectServiceEntries, selectCredentialsByServiceId, selectSecretRefsById],
-  getCredentialEntries,
+  [selectServiceEntries, selectCredentialIndex],
+  (serviceEntries, getEntries) => serviceEntries.flatMap(getEntries),
 );
 
 export const selectAttentionEntries = createSelector(
