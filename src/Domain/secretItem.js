@@ -1,12 +1,9 @@
 // A keychain item is the JSON text of `{ value, secretUpdatedAt, accessKeyId }`.
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { MAX_SECRET_BYTES } from '../Constants/limits';
+import { exceedsByteCount } from '../Utils/text';
 
 export function isSecretTooLarge(value) {
-  return (
-    value.length > MAX_SECRET_BYTES ||
-    utf8fromStringLoose(value).length > MAX_SECRET_BYTES
-  );
+  return exceedsByteCount(value, MAX_SECRET_BYTES);
 }
 
 export function serializeSecretItem({

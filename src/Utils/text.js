@@ -1,3 +1,5 @@
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+
 const integerFormat = new Intl.NumberFormat('en-US');
 
 export function formatInteger(value) {
@@ -15,4 +17,15 @@ export function joinParts(parts) {
 
 export function trimToNull(text) {
   return text.trim() || null;
+}
+
+/** Whether `text` is over `maxByteCount` in UTF-8, where a code unit takes one to three bytes. */
+export function exceedsByteCount(text, maxByteCount) {
+  if (text.length * 3 <= maxByteCount) {
+    return false;
+  }
+  return (
+    text.length > maxByteCount ||
+    utf8fromStringLoose(text).length > maxByteCount
+  );
 }

@@ -1,6 +1,8 @@
+import { MAX_IMPORT_BYTES } from '../../Constants/limits';
 import { createBackup } from '../../Domain/export/backup';
 import { createServicesCsv } from '../../Domain/export/servicesCsv';
 import { UserError } from '../../Utils/errors';
+import { exceedsByteCount } from '../../Utils/text';
 import {
   selectAccountsById,
   selectSecretRefsById,
@@ -33,14 +35,24 @@ export function exportServicesCsv() {
   }));
 }
 
-export function exportBackup() {
-  return exportFile((state, today) => ({
+function createBackupFile(state, today) {
+  const text = createBackup({
+    services: selectServices(state),
+    secretRefs: Object.values(selectSecretRefsById(state)),
+    accounts: Object.values(selectAccountsById(state)),
+  });
+  if (exceedsByteCount(text, MAX_IMPORT_BYTES)) {
+    throw new UserError(
+      `This backup would be over ${MAX_IMPORT_BYTES / 1024 / 1024} MB, too large to restore. Shorten your longest notes, or export the spreadsheet.`,
+    );
+  }
+  return {
     name: `renewkey-backup-${today}.json`,
     mimeType: 'application/json',
-    text: createBackup({
-      services: selectServices(state),
-      secretRefs: Object.values(selectSecretRefsById(state)),
-      accounts: Object.values(selectAccountsById(state)),
-    }),
-  }));
+    text,
+  };
+}
+
+export function exportBackup() {
+  return exportFile(createBackupFile);
 }
