@@ -15,8 +15,8 @@ import { SECRET_INPUT_PROPS } from './secretInputProps';
 
 const MAX_DOT_COUNT = 120;
 
-function getHint(value, hasStoredValue, hint) {
-  if (/^\s|\s$/.test(value)) {
+function getHint(value, { hasStoredValue, isVerbatim, hint }) {
+  if (isVerbatim && /^\s|\s$/.test(value)) {
     return 'Starts or ends with a space or a line break, which will be saved too.';
   }
   return value === '' && hasStoredValue
@@ -27,8 +27,16 @@ function getHint(value, hasStoredValue, hint) {
 /**
  * A multiline input that is hidden by default; `secureTextEntry` has no effect on one.
  * The form value '' means untouched. `readStoredValue` resolves with the saved secret.
+ * `isVerbatim` is false for text that is parsed, whose outer whitespace does not matter.
  */
-function SecretField({ name, label, hint, readStoredValue, isTall = false }) {
+function SecretField({
+  name,
+  label,
+  hint,
+  readStoredValue,
+  isTall = false,
+  isVerbatim = true,
+}) {
   const styles = useStyles();
   const { field, fieldState } = useController({ name });
   const isContentVisible = useIsContentVisible();
@@ -66,7 +74,11 @@ function SecretField({ name, label, hint, readStoredValue, isTall = false }) {
   return (
     <Field
       label={label}
-      hint={getHint(field.value, Boolean(readStoredValue), hint)}
+      hint={getHint(field.value, {
+        hasStoredValue: Boolean(readStoredValue),
+        isVerbatim,
+        hint,
+      })}
       error={fieldState.error}
     >
       <InputBox isFocused={isFocused} hasError={fieldState.invalid}>

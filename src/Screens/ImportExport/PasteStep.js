@@ -41,6 +41,7 @@ function PasteStep({ onStatusChange, onSubmit }) {
       <Card>
         <SecretField
           isTall
+          isVerbatim={false}
           name="text"
           label="Variables"
           hint="One NAME=value a line. You choose the card and the keys next."
