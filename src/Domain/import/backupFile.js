@@ -29,7 +29,7 @@ const FIELD_NAMES = {
 // A record dated further ahead would win against every later edit from another device.
 const MAX_CLOCK_SKEW = 366 * 24 * 60 * 60 * 1000;
 
-function findProblem(collectionName, record, recordsById, entriesById) {
+function findRecordError(collectionName, record, recordsById, entriesById) {
   const invalidField = findInvalidField(collectionName, record);
   if (invalidField) {
     return `has an invalid “${invalidField}”`;
@@ -77,16 +77,16 @@ export function readBackup(backup) {
   for (const collectionName of COLLECTION_NAMES) {
     for (const value of backup[collectionName]) {
       rowNumber += 1;
-      const problem = findProblem(
+      const recordError = findRecordError(
         collectionName,
         value,
         recordsById,
         entriesById,
       );
-      if (problem) {
+      if (recordError) {
         rowErrors.push({
           rowNumber,
-          message: `This ${RECORD_NOUNS[collectionName]} ${problem}.`,
+          message: `This ${RECORD_NOUNS[collectionName]} ${recordError}.`,
         });
       } else if (!value.deletedAt) {
         const record = pick(value, FIELD_NAMES[collectionName]);

@@ -18,38 +18,38 @@ const getAccountSlot = (serviceId, { username }) =>
  * The stored keys and accounts that share a card and a name with one in `matches`, as a Map
  * of `[{ record, secretRefId }]`. Only their secrets are read for the comparison.
  */
-export function findNamesakes(matches, credentialsByServiceId) {
+export function findSameNameRecords(matches, credentialsByServiceId) {
   const fileSlots = new Set(
     matches.flatMap(({ card, entry }) => [
       ...entry.keys.map(key => getKeySlot(card.id, key)),
       ...entry.accounts.map(account => getAccountSlot(card.id, account)),
     ]),
   );
-  const namesakes = new Map();
-  const addNamesake = (slot, record, secretRefId) =>
+  const sameNameRecords = new Map();
+  const addCandidate = (slot, record, secretRefId) =>
     fileSlots.has(slot) &&
-    appendToGroup(namesakes, slot, { record, secretRefId });
+    appendToGroup(sameNameRecords, slot, { record, secretRefId });
   for (const [serviceId, { keys, accounts }] of Object.entries(
     credentialsByServiceId,
   )) {
-    keys.forEach(key => addNamesake(getKeySlot(serviceId, key), key, key.id));
+    keys.forEach(key => addCandidate(getKeySlot(serviceId, key), key, key.id));
     accounts.forEach(account =>
-      addNamesake(
+      addCandidate(
         getAccountSlot(serviceId, account),
         account,
         account.passwordRefId,
       ),
     );
   }
-  return namesakes;
+  return sameNameRecords;
 }
 
 /**
- * `valuesById` holds the readable secrets of `namesakes`. With `isLabelUnique`, as in a
+ * `valuesById` holds the readable secrets of `sameNameRecords`. With `isLabelUnique`, as in a
  * .env file, a key with a stored label is that key; otherwise it is added under a numbered label.
  */
 export function createCredentialMatcher(
-  namesakes,
+  sameNameRecords,
   valuesById,
   { isLabelUnique },
 ) {
@@ -57,9 +57,9 @@ export function createCredentialMatcher(
 
   function getSlot(slotName) {
     if (!slots.has(slotName)) {
-      const stored = (namesakes.get(slotName) ?? []).map(namesake => ({
-        ...namesake,
-        value: valuesById.get(namesake.secretRefId),
+      const stored = (sameNameRecords.get(slotName) ?? []).map(candidate => ({
+        ...candidate,
+        value: valuesById.get(candidate.secretRefId),
       }));
       slots.set(slotName, {
         unclaimed: stored,
@@ -81,10 +81,10 @@ export function createCredentialMatcher(
       slot.addedCount += 1;
       return { status: 'new' };
     }
-    const [namesake] = slot.unclaimed.splice(index, 1);
+    const [candidate] = slot.unclaimed.splice(index, 1);
     return {
-      status: namesake.value === undefined ? 'absent' : 'differs',
-      storedId: namesake.record.id,
+      status: candidate.value === undefined ? 'absent' : 'differs',
+      storedId: candidate.record.id,
     };
   }
 

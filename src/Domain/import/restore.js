@@ -83,21 +83,21 @@ function createRestoreItems({ keys, accounts, ...card }, data) {
     overwriteCount: 0,
     ...fields,
   });
-  const createRevivalItem = revivedRecords =>
+  const createUndeleteItem = deletedRecords =>
     createItem(
-      { records: revivedRecords, isRevival: true },
+      { records: deletedRecords, isUndelete: true },
       { badges: [RESTORE_BADGES.deleted] },
     );
 
   if (compareRecord('services', card, data) === 'deleted') {
-    return [createRevivalItem(records)];
+    return [createUndeleteItem(records)];
   }
   const winners = filterRecords(records, data, ['added', 'newer']);
   const deleted = dropUnusedPasswords(
     filterRecords(records, data, ['deleted']),
     accounts,
   );
-  const items = countRecords(deleted) > 0 ? [createRevivalItem(deleted)] : [];
+  const items = countRecords(deleted) > 0 ? [createUndeleteItem(deleted)] : [];
   if (countRecords(winners) > 0) {
     const badges = isLive(data.services[card.id]) ? [RESTORE_BADGES.newer] : [];
     items.push(
@@ -121,36 +121,36 @@ export function createBackupReviewItems(entries, data) {
   );
 }
 
-function reviveRecord(collectionName, record, tombstone) {
-  const revived = updateRecord(
+function undeleteRecord(collectionName, record, tombstone) {
+  const undeleted = updateRecord(
     { ...record, updatedAt: tombstone.updatedAt },
     {},
   );
   if (collectionName !== 'secretRefs') {
-    return revived;
+    return undeleted;
   }
   // A key's tombstone loses only to a later secretUpdatedAt.
   const timestamp = getNextTimestamp(
     tombstone.updatedAt,
     record.secretUpdatedAt,
   );
-  return { ...revived, updatedAt: timestamp, secretUpdatedAt: timestamp };
+  return { ...undeleted, updatedAt: timestamp, secretUpdatedAt: timestamp };
 }
 
 /** The records to save. They are compared again, since sync can change `data` during the review. */
-export function getRestoredRecords({ records, isRevival }, data) {
+export function getRestoredRecords({ records, isUndelete }, data) {
   const restored = filterRecords(records, data, ['added', 'newer']);
   // The winning reference keeps the later of the two secretUpdatedAt values.
   restored.secretRefs = restored.secretRefs.map(record => {
     const stored = data.secretRefs[record.id];
     return stored ? pickWinner('secretRefs', record, stored) : record;
   });
-  if (isRevival) {
+  if (isUndelete) {
     const deleted = filterRecords(records, data, ['deleted']);
     for (const name of COLLECTION_NAMES) {
       restored[name].push(
         ...deleted[name].map(record =>
-          reviveRecord(name, record, data[name][record.id]),
+          undeleteRecord(name, record, data[name][record.id]),
         ),
       );
     }

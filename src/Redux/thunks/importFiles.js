@@ -4,7 +4,7 @@ import { utf8toString } from '@exodus/bytes/utf8.js';
 import { MAX_IMPORT_BYTES } from '../../Constants/limits';
 import {
   createCredentialMatcher,
-  findNamesakes,
+  findSameNameRecords,
 } from '../../Domain/import/credentialMatch';
 import { FILE_MESSAGES } from '../../Domain/import/parseImportFile';
 import { createBackupReviewItems } from '../../Domain/import/restore';
@@ -48,9 +48,9 @@ export function pickImportFile() {
   };
 }
 
-async function readSecretValues(namesakes, getState, keychain) {
+async function readSecretValues(sameNameRecords, getState, keychain) {
   const valuesById = new Map();
-  for (const { secretRefId } of [...namesakes.values()].flat()) {
+  for (const { secretRefId } of [...sameNameRecords.values()].flat()) {
     const secretRef = selectLiveSecretRef(getState(), secretRefId);
     if (secretRef) {
       assertUnlocked(getState());
@@ -77,14 +77,22 @@ export function reviewImport(parsedFile, targetCard) {
       accounts: Object.values(selectAccountsById(state)),
       targetCard,
     });
-    const namesakes = findNamesakes(
+    const sameNameRecords = findSameNameRecords(
       matches,
       selectCredentialsByServiceId(state),
     );
-    const valuesById = await readSecretValues(namesakes, getState, keychain);
-    const matchCredentials = createCredentialMatcher(namesakes, valuesById, {
-      isLabelUnique: source === 'dotenv',
-    });
+    const valuesById = await readSecretValues(
+      sameNameRecords,
+      getState,
+      keychain,
+    );
+    const matchCredentials = createCredentialMatcher(
+      sameNameRecords,
+      valuesById,
+      {
+        isLabelUnique: source === 'dotenv',
+      },
+    );
     return createReviewItems(matches, matchCredentials, source);
   };
 }

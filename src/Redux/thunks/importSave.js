@@ -81,7 +81,7 @@ async function commitChanges(transaction, changesList) {
   await commitWithSecrets(transaction, records, overwrites);
 }
 
-function assertRoom(state, changesList) {
+function assertImportCapacity(state, changesList) {
   const { serviceCount, keyCount, accountCount } = countAdditions(
     changesList,
     state.data,
@@ -129,7 +129,7 @@ export function saveImport(
 ) {
   return async (dispatch, getState) => {
     const initialState = getState();
-    assertRoom(
+    assertImportCapacity(
       initialState,
       items.map(item => getImportChanges(item, initialState.data)),
     );

@@ -33,13 +33,13 @@ function ImportExportScreen({ navigation }) {
   }
 
   function handleBack() {
-    const hasWork =
+    const hasUnsavedInput =
       pasteStatus === 'filled' ||
       file?.isPasted ||
       items?.some(item => item.isSelectable);
     if (progress) {
       importSave.cancel();
-    } else if (hasWork) {
+    } else if (hasUnsavedInput) {
       setIsDiscardPending(true);
     } else {
       returnToStart();
