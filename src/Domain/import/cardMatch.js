@@ -111,6 +111,7 @@ export function matchContracts(entries, services, { areRepeatsKept }) {
 }
 
 const getNameKey = name => `name ${compactName(name) || name}`;
+const getAccountKey = (username, host) => `account ${host} ${username}`;
 
 /** "nimbus" for console.nimbus.example and for nimbus.co.uk. */
 function getSiteName(host) {
@@ -123,11 +124,13 @@ export function matchLogins(entries, services, accounts) {
   const servicesById = new Map(services.map(service => [service.id, service]));
 
   function registerCard(card, cardAccounts) {
-    const hosts = cardAccounts.map(account => getHost(account.shortcutUrl));
     const keys = [
       getNameKey(card.name),
       card.catalogId && `catalog ${card.catalogId}`,
-      ...hosts.map(host => host && `host ${host}`),
+      ...cardAccounts.flatMap(({ username, shortcutUrl }) => {
+        const host = getHost(shortcutUrl);
+        return host ? [`host ${host}`, getAccountKey(username, host)] : [];
+      }),
     ];
     keys
       .filter(key => key && !cards.has(key))
@@ -141,10 +144,12 @@ export function matchLogins(entries, services, accounts) {
       registerCard(servicesById.get(account.serviceId), [account]),
     );
 
-  return entries.map(entry => {
+  function matchEntry(entry) {
     const { name, catalogId, host } = entry;
     const cardName = getCatalogEntry(catalogId)?.name ?? name;
     const keys = [
+      // First, so that a login stays with its card once another card has its name.
+      ...entry.accounts.map(({ username }) => getAccountKey(username, host)),
       getNameKey(name),
       getNameKey(cardName),
       catalogId && `catalog ${catalogId}`,
@@ -160,5 +165,9 @@ export function matchLogins(entries, services, accounts) {
       card,
       status: servicesById.has(card.id) ? 'existing' : 'new',
     };
-  });
+  }
+
+  // The second pass sees every new card, as a later import of the same file does.
+  entries.forEach(matchEntry);
+  return entries.map(matchEntry);
 }

@@ -4,13 +4,13 @@ import { normalizeText } from '../search';
 const LOGIN_COLUMNS = {
   name: 'name, title, service, site, account name',
   url: 'url, login uri, website, urls, web site, link',
-  username: 'username, login username, login, user, email',
+  username: 'username, login username, login, user',
+  email: 'email',
   password: 'password, login password',
   notes: 'notes, note, extra, comments',
   customFields: 'fields',
   oneTimeCode: 'otpauth, login totp, totp, one-time password',
   archived: 'archived, archived date',
-  type: 'type',
 };
 
 const AWS_COLUMNS = {
@@ -21,31 +21,44 @@ const AWS_COLUMNS = {
   url: 'console sign-in url, console login link',
 };
 
+/** "Monthly cost", "Cost (monthly)", "Price/mo" and so on. */
+const getPeriodPriceNames = periods =>
+  ['price', 'cost', 'fee', 'amount']
+    .flatMap(noun => periods.flatMap(period => [period + noun, noun + period]))
+    .join();
+
 const SPREADSHEET_COLUMNS = {
   name: `name, service, service name, subscription, subscription name, title,
-    product, app, tool, vendor, provider, merchant, company, item`,
+    product, app, tool, vendor, provider, merchant, company, item, abo, dienst,
+    anbieter, nom, abonnement, サービス, サービス名`,
   plan: 'plan, plan name, tier, package',
   price: `price, cost, amount, fee, charge, billing amount, payment amount,
-    subscription cost, subscription price`,
-  monthlyPrice: `monthly price, monthly cost, monthly fee, monthly amount,
-    price per month, cost per month, price month, cost month, per month, monthly`,
-  yearlyPrice: `yearly price, yearly cost, annual price, annual cost, annual fee,
-    price per year, cost per year, price year, cost year, per year, yearly, annual`,
-  currency: 'currency, currency code, ccy',
+    subscription cost, subscription price, preis, kosten, betrag, prix, montant,
+    料金, 金額`,
+  monthlyPrice: `${getPeriodPriceNames(['monthly', 'per month', 'month', 'mo'])},
+    per month, monthly`,
+  yearlyPrice: `${getPeriodPriceNames(['yearly', 'annual', 'per year', 'year', 'yr'])},
+    per year, yearly, annual`,
+  currency: 'currency, currency code, ccy, währung, devise, 通貨',
   cycle: `cycle, billing cycle, payment cycle, billing, schedule, frequency,
     billing frequency, payment frequency, billing period, billing interval,
-    interval, period, recurrence, billed, term`,
+    interval, period, recurrence, billed, term, intervall, turnus, fréquence,
+    支払い周期`,
   nextRenewal: `next renewal, renewal date, next renewal date, next payment,
-    next payment date, next billing date, next billing, next bill, next charge,
-    next due, next due date, due date, due, renews on, billing date,
-    payment date, expiry date, expiration date, expires, expiry`,
+    next payment date, next billing date, next billing, next bill, next bill date,
+    next charge, next charge date, next due, next due date, due date, due, renews on, billing date,
+    payment date, nächste zahlung, prochain paiement, 次回更新日`,
+  // Not a contract field: password managers have this column too.
+  expiry: 'expiry date, expiration date, expires, expiry',
   renewalMode: `auto-renew, auto-renewal, auto-renews, renewal mode,
     renewal type, auto-pay, auto`,
   renewal: 'renewal, renews',
   status: 'status, active, state',
   category: 'category',
-  paymentMethod: 'payment method, paid with, paid via, payment, card',
-  notes: 'notes, note, comments, comment, remarks, description, memo',
+  paymentMethod:
+    'payment method, paid with, paid via, payment, card, card used',
+  notes:
+    'notes, note, comments, comment, remarks, description, memo, notizen, メモ',
   trialEndDate: 'trial end, trial ends, trial end date',
   cancellationNoticeDays: 'cancellation notice days, notice days',
   reminderDays: 'reminder days',
@@ -74,8 +87,15 @@ const PASSWORD_MANAGER_NAMES = ['otpauth', 'logintotp', 'loginuri', 'reprompt'];
 const SECRET_WORD = /pass(word|code|phrase)|secret|token|key|pin\b|credential/i;
 const KEY_COLUMN =
   /(password|passcode|passphrase|secret|token|key|\bpin)\W*\d*$/i;
-export const ONE_TIME_CODE_NAME =
-  /otp|2fa|mfa|one.?time|authenticator|passkey/i;
+// "otp" also occurs inside words, as in "rootPassword".
+const ONE_TIME_CODE_NAME =
+  /totp|otp(?![a-z])|(^|[^a-z])otp|2fa|mfa|one.?time|authenticator|passkey/i;
+
+export function isOneTimeCodeName(name) {
+  return (
+    ONE_TIME_CODE_NAME.test(name) && !/(recovery|backup).?code/i.test(name)
+  );
+}
 
 export function compactName(text) {
   return normalizeText(text).replace(/[\s!-/:-@[-`{-~]/g, '');
@@ -169,7 +189,7 @@ export function getExtraColumns({ titles, indexes }) {
     .map((title, index) => ({
       title,
       index,
-      isKey: KEY_COLUMN.test(title) && !ONE_TIME_CODE_NAME.test(title),
+      isKey: KEY_COLUMN.test(title) && !isOneTimeCodeName(title),
     }))
-    .filter(({ title, index }) => title !== '' && !usedIndexes.includes(index));
+    .filter(({ index }) => !usedIndexes.includes(index));
 }

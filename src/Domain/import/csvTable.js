@@ -85,6 +85,16 @@ function isRepeatedHeader(cells, { titles }) {
   );
 }
 
+/** Shifted cells, or the next line of an unquoted key, could put a secret in another column. */
+function findCellCountError(cells, { titles }) {
+  if (cells.length === 1 && titles.length > 1) {
+    return 'It has only one cell. Put quotes around text of several lines.';
+  }
+  return hasContent(cells.slice(titles.length))
+    ? 'It has more cells than the header. Put quotes around text that contains the separator.'
+    : null;
+}
+
 /** The non-empty rows under `header`, as `{ rowNumber, cells }` or `{ rowNumber, error }`. */
 export function readTableRows(text, header) {
   const rows = [];
@@ -101,11 +111,7 @@ export function readTableRows(text, header) {
     if (isSkipped) {
       return;
     }
-    // Shifted cells could put a password in another column.
-    const error = hasContent(cells.slice(header.titles.length))
-      ? 'It has more cells than the header. Put quotes around text that contains the separator.'
-      : null;
-    rows.push({ rowNumber, cells, error });
+    rows.push({ rowNumber, cells, error: findCellCountError(cells, header) });
     assertRowCount(rows.length, MAX_CREDENTIAL_COUNT, 'rows');
   }
 

@@ -28,6 +28,7 @@ const SPELLINGS = {
   S$: ['SGD'],
   C$: ['CAD', 'NIO'],
   FR: ['CHF', 'XOF', 'XAF'],
+  SFR: ['CHF'],
   RS: ['INR', 'PKR', 'LKR', 'NPR'],
   R: ['ZAR', 'BRL'],
   K: ['MMK', 'ZMW', 'PGK'],

@@ -1,19 +1,36 @@
-import moment from 'moment';
 import { UserError } from '../../Utils/errors';
 import { addDays, formatDate, isValidDate } from '../dates';
+import { normalizeText } from '../search';
 
 const MAX_DATE_TEXT_LENGTH = 60;
 const SERIAL_DATE_ORIGIN = '1899-12-30';
-const MONTH_NAMES = moment.months().map(name => name.toLowerCase());
+// English, German and French, without accents. Any prefix of three letters or more matches.
+const MONTH_NAMES = [
+  'january janvier',
+  'february fevrier',
+  'march marz mrz mars',
+  'april avril',
+  'may mai',
+  'june juni juin',
+  'july juli juillet',
+  'august aout',
+  'september septembre',
+  'october oktober octobre',
+  'november novembre',
+  'december dezember decembre',
+];
+const ORDER_LABELS = {
+  monthFirst: 'Month first',
+  dayFirst: 'Day first',
+  yearFirst: 'Year first',
+};
 const TIME_SUFFIX = /(t|,?\s+(at )?)\d{1,2}:\d\d.*$/;
 const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 
 /** The numbers and words of a date, without its time, weekday and ordinal suffix. */
 function splitDate(text) {
-  const dateText = text
-    .slice(0, MAX_DATE_TEXT_LENGTH)
+  const dateText = normalizeText(text.slice(0, MAX_DATE_TEXT_LENGTH))
     .trim()
-    .toLowerCase()
     .replace(TIME_SUFFIX, '')
     .replace(WEEKDAY_PREFIX, '')
     .replace(/(\d)(st|nd|rd|th)\b( of)?/, '$1')
@@ -30,7 +47,7 @@ function createDate(year, month, day) {
   return isValidDate(date) ? date : null;
 }
 
-/** Returns `{ date }`, or `{ dayFirst, monthFirst }` for a numeric date with the year last. */
+/** Returns `{ date }`, or a date for each key of ORDER_LABELS when the order is unknown. */
 function getReadings(text) {
   if (isValidDate(text)) {
     return { date: text };
@@ -46,7 +63,7 @@ function getReadings(text) {
   const word = parts.find(part => /^[a-z]{3}/.test(part));
   if (word) {
     const month = String(
-      MONTH_NAMES.findIndex(name => name.startsWith(word)) + 1,
+      MONTH_NAMES.findIndex(names => ` ${names}`.includes(` ${word}`)) + 1,
     );
     const numbers = parts.filter(part => part !== word);
     const [day, year = ''] = /^\d{4}$/.test(first)
@@ -59,6 +76,9 @@ function getReadings(text) {
     : {
         dayFirst: createDate(third, second, first),
         monthFirst: createDate(third, first, second),
+        yearFirst:
+          /^\d\d[/-]\d\d?[/-]\d\d?$/.test(text) &&
+          createDate(first, second, third),
       };
 }
 
@@ -74,35 +94,53 @@ function inferOrder(texts) {
   return orders.size === 1 ? [...orders][0] : null;
 }
 
-function createOrderQuestion(text, readings) {
-  const createOption = (value, detail) => ({
-    value,
-    label: formatDate(readings[value], 'MMMM D, YYYY'),
-    detail,
-  });
+/** True for 27/03/04, where the first number is nearer to the current year than the last. */
+function isYearFirstLikely(text) {
+  const { yearFirst, dayFirst } = getReadings(text);
+  const getDistance = date =>
+    Math.abs(date.slice(0, 4) - new Date().getFullYear());
+  return (
+    yearFirst && dayFirst && getDistance(yearFirst) < getDistance(dayFirst)
+  );
+}
+
+function createOrderQuestion(text, orders) {
+  const readings = getReadings(text);
   return {
     title: `Which date is ${splitDate(text).join('/')}?`,
     message: 'Your answer applies to every date written this way.',
-    options: [
-      createOption('monthFirst', 'Month first'),
-      createOption('dayFirst', 'Day first'),
-    ],
+    options: orders.map(value => ({
+      value,
+      label: formatDate(readings[value], 'MMMM D, YYYY'),
+      detail: ORDER_LABELS[value],
+    })),
   };
 }
 
 /** Returns `readDate(text, title)`, which gives null for a blank. `allTexts` are the file's dates. */
 export function createDateReader(allTexts, askQuestion) {
   const inferredOrder = inferOrder(allTexts);
+  const yearFirstText = allTexts.find(isYearFirstLikely);
+  const isYearFirst =
+    yearFirstText &&
+    askQuestion('yearOrder', () =>
+      createOrderQuestion(yearFirstText, ['yearFirst', 'dayFirst']),
+    ) === 'yearFirst';
   return function readDate(text, title) {
     if (!text) {
       return null;
     }
     const readings = getReadings(text);
-    const { date, dayFirst, monthFirst } = readings;
+    const { date, dayFirst, monthFirst, yearFirst } = readings;
+    if (isYearFirst && yearFirst) {
+      return yearFirst;
+    }
     if (dayFirst && monthFirst && dayFirst !== monthFirst) {
       return readings[
         inferredOrder ??
-          askQuestion('dateOrder', () => createOrderQuestion(text, readings))
+          askQuestion('dateOrder', () =>
+            createOrderQuestion(text, ['monthFirst', 'dayFirst']),
+          )
       ];
     }
     const onlyDate = date ?? dayFirst ?? monthFirst;

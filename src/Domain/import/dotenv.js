@@ -9,15 +9,15 @@ import {
 
 const ASSIGNMENT = /^\s*(?:export\s+)?([\w.-]+)\s*=[ \t]*/;
 const IGNORED_LINE = /^\s*(#|$)/;
-const MAX_LEADING_LINE_COUNT = 3;
 const MAX_VALUE_LINE_COUNT = 1000;
 
 const splitLines = text => text.split(/\r\n?|\n/);
 
-export function isDotenv(text) {
+/** Whether one of the first `lineCount` lines is an assignment. Excel's "sep=;" is none. */
+export function isDotenv(text, lineCount = 3) {
   return splitLines(text)
-    .filter(line => !IGNORED_LINE.test(line))
-    .slice(0, MAX_LEADING_LINE_COUNT)
+    .filter(line => !IGNORED_LINE.test(line) && !/^sep=.$/.test(line))
+    .slice(0, lineCount)
     .some(line => ASSIGNMENT.test(line));
 }
 
@@ -64,11 +64,15 @@ function readAssignment(lines, lineIndex) {
     const quote = valueText[0];
     const quoted = readQuotedValue(quote, valueText.slice(1), lines, lineIndex);
     if (!quoted) {
-      return { error: 'A quotation mark isn’t closed.' };
+      return { error: 'A quotation mark isn’t closed, or text follows it.' };
     }
     const value =
       quote === '"' ? quoted.value.replace(/\\n/g, '\n') : quoted.value;
-    return { label, value, lineCount: quoted.lineCount };
+    // Shells remove this backslash, dotenv keeps it, and Node ends the value at it.
+    const warning = value.includes(`\\${quote}`)
+      ? 'The backslash before a quote is kept.'
+      : null;
+    return { label, value, warning, lineCount: quoted.lineCount };
   }
   const [value, comment] = valueText.split('#');
   const isCut = comment !== undefined && /\S$/.test(value);

@@ -10,6 +10,9 @@ import { isValidShortcutUrl, normalizeShortcutUrl } from '../shortcutUrl';
 const { id, createdAt, updatedAt, deletedAt, ...SERVICE_DEFAULTS } =
   createService({ id: '', name: '' });
 
+const SECRET_URL_PARAMETER =
+  /(token|key|secret|pass|pwd|code|sig|auth|session)\w{0,20}=/i;
+
 export function getServiceFields(entry) {
   const fields = {};
   for (const fieldName in SERVICE_DEFAULTS) {
@@ -60,6 +63,15 @@ export function createKeyEntry({ label, value, ...fields }) {
   };
 }
 
+/** A shortcut is synced and exported, so it loses a query or fragment that holds a secret. */
+function readShortcutUrl(url) {
+  return url && isValidShortcutUrl(url)
+    ? normalizeShortcutUrl(url).replace(/[?#].*/, suffix =>
+        SECRET_URL_PARAMETER.test(suffix) ? '' : suffix,
+      )
+    : null;
+}
+
 export function createAccountEntry({ username, password, url, ...fields }) {
   return {
     role: 'admin',
@@ -69,8 +81,7 @@ export function createAccountEntry({ username, password, url, ...fields }) {
     ...fields,
     username: readText(username, 'A username'),
     password: password ? readSecret(password) : null,
-    shortcutUrl:
-      url && isValidShortcutUrl(url) ? normalizeShortcutUrl(url) : null,
+    shortcutUrl: readShortcutUrl(url),
   };
 }
 

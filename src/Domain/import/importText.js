@@ -7,7 +7,7 @@ const REVIEW_MESSAGES = {
   backup: 'A Renewkey backup. Newer changes on this device are kept.',
   aws: 'Read as AWS credentials. The secrets go to the keychain.',
   passwordManager:
-    'Sign-ins for your cards and popular services start out selected. Passwords and notes go to the keychain.',
+    'Sign-ins for your cards and popular services start out selected. Passwords and notes go to the keychain. One-time codes and passkeys aren’t imported.',
 };
 
 export function describeReview({ source }, targetCard) {

@@ -2,7 +2,7 @@
 import { MAX_CREDENTIAL_COUNT, MAX_NAME_LENGTH } from '../../Constants/limits';
 import { UserError } from '../../Utils/errors';
 import { findEntryByHost, findEntryByName, getHost } from './catalogMatch';
-import { ONE_TIME_CODE_NAME } from './columns';
+import { isOneTimeCodeName } from './columns';
 import {
   assertRowCount,
   createAccountEntry,
@@ -54,8 +54,7 @@ function readLogin(login) {
   const keys = [
     { label: 'Password', value: username ? '' : password },
     ...customFields.filter(
-      field =>
-        field !== accountIdField && !ONE_TIME_CODE_NAME.test(field.label),
+      field => field !== accountIdField && !isOneTimeCodeName(field.label),
     ),
     { label: username ? `Notes for ${username}` : title, value: login.notes },
   ]
@@ -91,7 +90,8 @@ function parseCustomFields(text) {
   const fields = [];
   let isInsideBlock = false;
   for (const line of text ? text.split(/\r?\n/) : []) {
-    const match = /^(.{0,80}?): (.*)$/.exec(line);
+    // An indented or quoted name belongs to a JSON or YAML value.
+    const match = /^(?![\s"{])(.{0,80}?): (.*)$/.exec(line);
     const lastField = fields[fields.length - 1];
     if (lastField && (!match || isInsideBlock)) {
       lastField.value += `\n${line}`;
@@ -113,7 +113,7 @@ export function readLoginRows(rows) {
   const readRow = ({ fields, keyCells }) =>
     readLogin({
       name: (fields.name ?? '').trim(),
-      username: (fields.username ?? '').trim(),
+      username: (fields.username || fields.email || '').trim(),
       password: fields.password ?? '',
       urls: (fields.url ?? '').split(/,(?=\s*\w+:\/\/)|\s+/).filter(Boolean),
       notes: (fields.notes ?? '').replace(/\r\n/g, '\n'),

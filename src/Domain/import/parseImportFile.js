@@ -25,7 +25,7 @@ export const FILE_MESSAGES = {
     'This export is encrypted. In Bitwarden, export again and choose “.json” or “.csv”, not “.json (Encrypted)”.',
   damagedJson: 'This JSON file is damaged or cut short. Export it again.',
   unrecognised:
-    'Renewkey doesn’t know this format. A spreadsheet needs a header row with a Name or Service column, and a .env file needs NAME=value lines.',
+    'Renewkey doesn’t know this format. A spreadsheet needs a header row with titles such as Name and Price, and a .env file needs NAME=value lines.',
 };
 
 function getSpreadsheetSource(header) {
@@ -53,8 +53,16 @@ function readTable(header, tableRows, askQuestion) {
       })),
     };
   });
+  const ignoredColumns = extraColumns
+    .filter(
+      ({ index, isKey }) =>
+        !isKey && tableRows.some(({ cells }) => cells?.[index]?.trim()),
+    )
+    .map(({ title, index }) => title || `column ${index + 1}`);
   if (header.kind !== 'spreadsheet') {
-    return header.kind === 'aws' ? readAwsRows(rows) : readLoginRows(rows);
+    const readCredentialRows =
+      header.kind === 'aws' ? readAwsRows : readLoginRows;
+    return { ...readCredentialRows(rows), ignoredColumns };
   }
   const { price, monthlyPrice, yearlyPrice } = header.indexes;
   const titleSymbol = findTitleSymbol(
@@ -62,9 +70,7 @@ function readTable(header, tableRows, askQuestion) {
   );
   return {
     ...readSpreadsheetRows(rows, { source, titleSymbol, askQuestion }),
-    ignoredColumns: extraColumns
-      .filter(column => !column.isKey)
-      .map(column => column.title),
+    ignoredColumns,
   };
 }
 
@@ -129,11 +135,9 @@ function readContent(fileName, text, askQuestion) {
     return readAwsRows(getAwsProfileRows(text));
   }
   const header = findHeader(text);
-  // A line such as "NAME=" also passes for a header of one column.
+  // A comment or a comma-separated value in a .env file can match as a header.
   if (
-    !(header?.fieldCount > 1) &&
-    !/\.[ct]sv$/i.test(fileName) &&
-    isDotenv(text)
+    header ? !/\.[ct]sv$/i.test(fileName) && isDotenv(text, 1) : isDotenv(text)
   ) {
     return readDotenv(text);
   }

@@ -7,7 +7,7 @@ const MAX_PRICE_TEXT_LENGTH = 60;
 const CYCLE_SUFFIX =
   /\s*(\/|\bper\b|\ba\s|(?=\b(every|weekly|monthly|quarterly|yearly|annually)\b))\s*/i;
 const PRICE_PARTS =
-  /^(\D*?)\s*((?:\d|(?:^|\B)[.,]\d)[\d.,\s'’]*?)(?:[.,]-)?\s*(\D*)$/;
+  /^(\D*?)\s*((?:\d|(?:^|\B)[.,]\d)[\d.,\s'’]*?)(?:[.,][-–—]{1,2})?\s*(\D*)$/;
 const THREE_DIGIT_TAIL = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
 /** Splits "$10/month" into `{ symbols, numberText, cycleText }`; null when it has no number. */
@@ -17,7 +17,10 @@ export function splitPrice(text) {
   }
   const suffix = CYCLE_SUFFIX.exec(text);
   const amountText = suffix ? text.slice(0, suffix.index) : text;
-  const match = PRICE_PARTS.exec(amountText.replace(/^free$/i, '0'));
+  // The accounting format writes zero as a dash beside the symbol.
+  const match = PRICE_PARTS.exec(
+    amountText.replace(/^free$/i, '0').replace(/^(\D*?)-(\D*)$/, '$1 0$2'),
+  );
   return (
     match && {
       symbols: [match[1], match[3]]

@@ -7,7 +7,7 @@ import { describeCycle } from '../cycle';
 import { formatDate } from '../dates';
 import { formatPriceInput } from '../money';
 import { isLive } from '../records';
-import { matchContracts, matchLogins } from './cardMatch';
+import { hasContract, matchContracts, matchLogins } from './cardMatch';
 
 const CONTRACT_SOURCES = ['spreadsheet', 'wallos', 'renewkeyCsv'];
 
@@ -24,6 +24,7 @@ export const BADGES = {
   },
   sameName: { text: 'Adds a second card with this name', tone: 'warning' },
   completes: { text: 'Fills in your card', tone: 'primary' },
+  nameOnly: { text: 'Only a name. It may be a heading.' },
   archived: { text: 'Archived' },
 };
 
@@ -114,12 +115,18 @@ function createReviewItem(match, credentials, source) {
     source !== 'passwordManager' ||
     status === 'existing' ||
     Boolean(card.catalogId);
+  const isNameOnly =
+    source === 'spreadsheet' &&
+    !hasContract(entry) &&
+    !entry.catalogId &&
+    statuses.length === 0;
   const badges = isSelectable
     ? [
         getCardBadge(match, source),
         ...conflicts.map(name => BADGES[name]),
         warning && { text: warning, tone: 'warning' },
         entry.isArchived && BADGES.archived,
+        isNameOnly && BADGES.nameOnly,
       ]
     : [
         status === 'repeat' || statuses.includes('repeat')
@@ -146,6 +153,7 @@ function createReviewItem(match, credentials, source) {
       isSelectable &&
       isRecognised &&
       !entry.isArchived &&
+      !isNameOnly &&
       conflicts.length === 0 &&
       status !== 'sameName',
     overwriteCount: statuses.filter(name => name === 'differs').length,

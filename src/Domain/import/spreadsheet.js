@@ -25,6 +25,8 @@ import * as words from './wordCells';
 const EMPTY_MARK = /^([-–—?]+|n\/?a|none|null|tbd|unknown|never)$/i;
 const TOTAL_NAME =
   /^((sub|grand|monthly|yearly|annual) ?)?totals?( (per|a) (month|year))?:?$|^sum:?$/i;
+const TOTAL_WORD =
+  /\b((sub|grand)?totals?|sum|average|(gesamt|zwischen)?summe|gesamt|somme)\b|[合小]計/i;
 const VALUE_FIELDS = [
   'price',
   'monthlyPrice',
@@ -32,6 +34,7 @@ const VALUE_FIELDS = [
   'currency',
   'cycle',
   'nextRenewal',
+  'expiry',
   'renewalMode',
   'renewal',
   'status',
@@ -70,6 +73,7 @@ function normalizeFields(fields) {
   if (values.renewal) {
     values[getRenewalField(values.renewal)] ||= values.renewal;
   }
+  values.nextRenewal ||= values.expiry;
   if (!values.price && (values.monthlyPrice || values.yearlyPrice)) {
     // Such a column gives the amount for its own period, whatever the billing cycle.
     const isYearly =
@@ -176,7 +180,10 @@ function readService({ values, keyCells = [] }, context) {
   if (!name || (!isOwnExport && compactName(name) === '')) {
     throw new UserError('It has no name.');
   }
-  if (!isOwnExport && TOTAL_NAME.test(name)) {
+  // A cycle or a date distinguishes "Total Wireless" from "Streaming total".
+  const totalPattern =
+    values.cycle || values.nextRenewal ? TOTAL_NAME : TOTAL_WORD;
+  if (!isOwnExport && totalPattern.test(name)) {
     throw new UserError('It looks like a total, not a service.');
   }
   const isOneTime = words.isOneTime(values.cycle);

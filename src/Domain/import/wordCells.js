@@ -21,6 +21,12 @@ const CYCLE_SYNONYMS = new Map([
   ['twiceayear', '6months'],
   ['biennial', '2years'],
   ['biennially', '2years'],
+  ['monatlich', 'month'],
+  ['mensuel', 'month'],
+  ['毎月', 'month'],
+  ['jahrlich', 'year'],
+  ['annuel', 'year'],
+  ['毎年', 'year'],
 ]);
 const NUMBER_WORDS = {
   other: 2,
@@ -41,8 +47,8 @@ const STANDARD_CYCLES = {
   '12 months': 'yearly',
 };
 
-const YES = 'yes|y|true|1|on|x|enabled|✓|✔';
-const NO = 'no|n|false|0|off|disabled';
+const YES = 'yes|y|true|1|on|x|enabled|✓|✔|ja|wahr|oui|vrai';
+const NO = 'no|n|false|0|off|disabled|nein|falsch|non|faux';
 const RENEWAL_MODES = {
   auto: new RegExp(`^(${YES}|auto(matic(ally)?|renew(s|al)?|pay)?)$`),
   manual: new RegExp(`^(${NO}|manual(ly)?|byhand)$`),

@@ -27,6 +27,7 @@ const FILES = {
   'a spreadsheet':
     'Name,Price,Cycle,Due,API key\nOrbit,€5,monthly,2027-02-01,key-1\nOrbit,€5,monthly,2027-02-09,\nGym,,,,',
   logins: `${LOGIN_HEADER}a.example,https://a.example,sam,pw-1,note-1\nAdmin,http://a.example,sam,pw-2,note-2\ngithub.com,https://github.com,sam,,`,
+  'logins that share a title': `${LOGIN_HEADER}Orbit,https://a.example,sam,pw-1,\nAdmin,https://a.example,kim,pw-2,\nAdmin,https://github.com,,pw-3,\nAdmin,https://b.example,kim,pw-4,`,
   'AWS keys': 'Access key ID,Secret access key\nid-1,key-1\nid-2,key-2',
   'a .env file': 'A=1\nB=2',
 };
@@ -71,6 +72,15 @@ describe('the review', () => {
       ['Nimbus', true],
       ['GitHub', true],
       ['library.example', false],
+    ]);
+  });
+
+  it('leaves a section heading unselected', async () => {
+    const device = await startDevice();
+    const items = await reviewText(device, 'Name,Plan\nHOUSEHOLD,\nOrbit,Pro');
+
+    expect(items.filter(item => item.isPreselected)).toMatchObject([
+      { title: 'Orbit' },
     ]);
   });
 

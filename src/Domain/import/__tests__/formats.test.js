@@ -14,6 +14,7 @@ describe('an unusable file', () => {
     ['damagedJson', '{"items":[{"notes":MARKER'],
     ['unrecognised', 'Dear Sam,\nhello'],
     ['unrecognised', 'Orbit,sam,one,web\nNimbus,sam,MARKER,app'],
+    ['unrecognised', 'sep=;\nOrbit;5'],
     ['unrecognised', '{"name":"package"}'],
   ])('gets the "%s" message', (messageName, text) => {
     expect(() => parse(text)).toThrow(new Error(FILE_MESSAGES[messageName]));
@@ -88,6 +89,19 @@ describe('.env', () => {
     ['NAME=example', 'example'],
   ])('reads %j', (text, value) => {
     expect(readFirst(text).keys).toMatchObject([{ value, warning: null }]);
+  });
+
+  it.each(['# Service, plan, price\nK=1', 'K=id,name,url,password'])(
+    'does not take %j for a table',
+    text => {
+      expect(parse(text).source).toBe('dotenv');
+    },
+  );
+
+  it('points out a backslash before a quote', () => {
+    expect(readFirst('K="a\\"b"').keys).toMatchObject([
+      { value: 'a\\"b', warning: expect.stringContaining('backslash') },
+    ]);
   });
 
   it('points out a value that is cut at #', () => {

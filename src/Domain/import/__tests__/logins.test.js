@@ -62,12 +62,57 @@ describe('password managers', () => {
     ).toBe(password);
   });
 
-  it('keeps the notes of a vault out of the card when it has a date column', () => {
+  it.each(['Due,OTPAuth', 'Expiry date,Password'])(
+    'keeps the notes out of the card in a file with the columns %s',
+    titles => {
+      expect(
+        readFirst(`Title,${titles},Notes\nOrbit,2027-01-01,,example-key`).notes,
+      ).toBeNull();
+    },
+  );
+
+  it('uses the email of a login that has no username', () => {
     expect(
-      readFirst('Title,Expires,OTPAuth,Notes\nOrbit,2027-01-01,,example-key')
-        .notes,
-    ).toBeNull();
+      readFirst('name,email,username,password\nOrbit,sam@example.com,,pw')
+        .accounts,
+    ).toMatchObject([{ username: 'sam@example.com' }]);
   });
+
+  it('reports the columns that it leaves out', () => {
+    expect(parse('name,password,cvc\nOrbit,pw,123').ignoredColumns).toEqual([
+      'cvc',
+    ]);
+  });
+
+  it.each(['rootPassword', '2FA recovery codes'])(
+    'imports the custom field %s',
+    label => {
+      expect(
+        readFirst(`name,password,fields\nOrbit,,${label}: example`).keys,
+      ).toMatchObject([{ label, value: 'example' }]);
+    },
+  );
+
+  it('keeps a custom field with several lines of JSON whole', () => {
+    expect(
+      readFirst('name,password,fields\nOrbit,,"Key: {\n  ""a"": 1\n}"').keys,
+    ).toMatchObject([{ label: 'Key', value: '{\n  "a": 1\n}' }]);
+  });
+
+  it.each([
+    ['?reset_token=example', ''],
+    ['#access_token=example', ''],
+    ['?region=eu', '?region=eu'],
+  ])(
+    'saves an address ending in %s with the ending %j',
+    (suffix, expectedSuffix) => {
+      expect(
+        readFirst(
+          `url,username,password\nhttps://orbit.example/${suffix},sam,pw`,
+        ).accounts[0].shortcutUrl,
+      ).toBe(`https://orbit.example/${expectedSuffix}`);
+    },
+  );
 
   it('turns notes and custom fields into keys', () => {
     const text =

@@ -58,6 +58,74 @@ describe('a spreadsheet saved another way', () => {
   });
 });
 
+describe('a spreadsheet in another language', () => {
+  it.each([
+    [
+      'German',
+      'Name;Preis;Intervall;Nächste Zahlung\nNimbus;12,00 €;jährlich;24. März 2027',
+    ],
+    [
+      'French',
+      'Nom;Prix;Fréquence;Prochain paiement\nNimbus;12,00 €;annuel;24-mars-27',
+    ],
+    [
+      'Japanese',
+      'サービス名,料金,支払い周期,次回更新日\nNimbus,1200円,毎年,2027年3月24日',
+    ],
+  ])('reads a %s sheet', (_language, text) => {
+    expect(parse(text).services).toMatchObject([
+      {
+        name: 'Nimbus',
+        price: 1200,
+        cycle: 'yearly',
+        nextRenewal: '2027-03-24',
+      },
+    ]);
+  });
+
+  it.each([
+    ['WAHR', 'auto'],
+    ['FAUX', 'manual'],
+  ])('reads the boolean %s', (text, renewalMode) => {
+    expect(readRow({ 'Auto-renew': text }).renewalMode).toBe(renewalMode);
+  });
+});
+
+describe('a year of two digits', () => {
+  beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-10T12:00Z') }));
+  afterEach(() => jest.useRealTimers());
+
+  it('asks about 27/03/04', () => {
+    expect(getQuestionIds('Name,Due\nA,27/03/04')).toEqual(['yearOrder']);
+  });
+
+  it.each([
+    ['yearFirst', '2027-03-04'],
+    ['dayFirst', '2004-03-27'],
+  ])('reads 27/03/04 as answered, %s', (yearOrder, date) => {
+    expect(readRow({ Due: '27/03/04' }, { yearOrder }).nextRenewal).toBe(date);
+  });
+
+  it('asks nothing about 24/01/27', () => {
+    expect(getQuestionIds('Name,Due\nA,24/01/27')).toEqual([]);
+  });
+});
+
+describe('totals', () => {
+  it.each(['Streaming total', 'TOTAL (USD)', 'Average', 'Summe', '合計'])(
+    'leaves out the row %s',
+    Name => {
+      expect(parseRow({ Name, Price: '€5' }).services).toEqual([]);
+    },
+  );
+
+  it('keeps a service with "total" in its name and a cycle', () => {
+    expect(readRow({ Name: 'Total Wireless', Cycle: 'monthly' }).name).toBe(
+      'Total Wireless',
+    );
+  });
+});
+
 describe('prices', () => {
   it.each([
     ['€14,99', 1499, 'EUR'],
@@ -65,6 +133,8 @@ describe('prices', () => {
     ['£5', 500, 'GBP'],
     ['R$19.99', 1999, 'BRL'],
     ['CHF 12.-', 1200, 'CHF'],
+    ['SFr. 12.–', 1200, 'CHF'],
+    [' $-   ', 0, 'USD'],
     ['$5 CAD', 500, 'CAD'],
     ['3,000 JPY', 3000, 'JPY'],
     ['€.99', 99, 'EUR'],
@@ -101,6 +171,7 @@ describe('prices', () => {
     [{ Price: '€5/yr' }, 'yearly'],
     [{ Price: '€5 per week' }, 'weekly'],
     [{ 'Annual cost': '€5' }, 'yearly'],
+    [{ 'Cost (monthly)': '', 'Cost (yearly)': '€5' }, 'yearly'],
   ])('takes the cycle from %j', (cells, cycle) => {
     expect(parseRow(cells)).toMatchObject({
       services: [{ cycle, price: 500 }],
@@ -227,7 +298,8 @@ describe('rows that cannot be read', () => {
     ['no name', ',€5'],
     ['more cells than the header', 'B,€5,MARKER'],
     ['an unclosed quote', 'B,"MARKER'],
-    ['only a rule', '-----'],
+    ['only a rule', '-----,'],
+    ['the next line of an unquoted key', 'MARKER'],
     ['a total', 'Total,€10'],
   ])(
     'lists a row with %s by number, without its text, and reads the others',
@@ -259,6 +331,16 @@ describe('other columns', () => {
     expect(
       readRow({ Plan: 'Pro', Login: 'sam', Password: 'example' }).accounts,
     ).toMatchObject([{ username: 'sam', password: 'example' }]);
+  });
+
+  it('reports a filled column that has no title', () => {
+    expect(parse('Name,Plan,,\nA,Pro,,text').ignoredColumns).toEqual([
+      'column 4',
+    ]);
+  });
+
+  it('takes the renewal date from an expiry column', () => {
+    expect(readRow({ Expires: '2027-05-01' }).nextRenewal).toBe('2027-05-01');
   });
 
   it.each(['Owner', '2FA secret'])('leaves out "%s" and reports it', title => {
