@@ -23,11 +23,10 @@ export const typography = {
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 18 },
   captionStrong: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 18 },
   tab: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 16 },
-  // Ligatures would draw "--" or "==" in a secret as one glyph.
+  // The font file has no ligatures, which would draw "!=" in a secret as one glyph.
   mono: {
     fontFamily: fonts.mono,
     fontSize: 13,
     lineHeight: 20,
-    fontVariant: ['no-contextual'],
   },
 };
