@@ -1,20 +1,13 @@
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import moment from 'moment';
 import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
-
-const DATE_FORMAT = 'YYYY-MM-DD';
+import { getLocalDate, getLocalTimestamp, getToday } from '../Domain/dates';
 
 // The pickers keep the time of day, and some DST transitions skip midnight.
 function parseDate(value) {
-  const date = value ? moment(value, DATE_FORMAT) : moment();
-  return date.hour(12).startOf('hour').toDate();
-}
-
-function formatDate(date) {
-  return moment(date).format(DATE_FORMAT);
+  return new Date(getLocalTimestamp(value || getToday(), 12));
 }
 
 function InlineCalendar({ value, accentColor, themeVariant, onChange }) {
@@ -25,7 +18,7 @@ function InlineCalendar({ value, accentColor, themeVariant, onChange }) {
       value={parseDate(value)}
       accentColor={accentColor}
       themeVariant={themeVariant}
-      onValueChange={(_event, date) => onChange(formatDate(date))}
+      onValueChange={(_event, date) => onChange(getLocalDate(date))}
     />
   );
 }
@@ -47,7 +40,7 @@ function SystemDialog(props) {
       }
       isOpen = false;
       if (date) {
-        propsRef.current.onConfirm(formatDate(date));
+        propsRef.current.onConfirm(getLocalDate(date));
       } else {
         propsRef.current.onDismiss();
       }

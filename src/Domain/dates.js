@@ -3,10 +3,12 @@
 import moment from 'moment';
 import { memoizeByValue } from '../Utils/memoize';
 import { formatCount } from '../Utils/text';
+import { convertFromWallTime, convertToWallTime } from './timeZone';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 const DATE_PATTERN = /^(19|2\d)\d\d-(0[1-9]|1[0-2])-\d\d$/;
-const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
+const MILLISECONDS_PER_HOUR = 60 * 60 * 1000;
+const MILLISECONDS_PER_DAY = 24 * MILLISECONDS_PER_HOUR;
 
 // One moment per calendar month: one per charge is too slow on Hermes.
 const getMonth = memoizeByValue(monthIndex => {
@@ -22,11 +24,13 @@ const getMonth = memoizeByValue(monthIndex => {
 });
 
 export function getToday(now = new Date()) {
-  return moment(now).format(DATE_FORMAT);
+  return moment.utc(convertToWallTime(now.getTime())).format(DATE_FORMAT);
 }
 
 export function getMillisecondsUntilMidnight(now = new Date()) {
-  return moment(now).endOf('day').diff(now) + 1;
+  return (
+    Date.parse(getLocalTimestamp(addDays(getToday(now), 1), 0)) - now.getTime()
+  );
 }
 
 export const getMonthIndex = memoizeByValue(
@@ -98,13 +102,9 @@ export function getWeekday(date) {
 
 /** The ISO timestamp of `hour` o'clock on `date` in the device's time zone. */
 export function getLocalTimestamp(date, hour) {
-  const monthIndex = getMonthIndex(date);
-  return new Date(
-    Math.floor(monthIndex / 12),
-    monthIndex % 12,
-    getDayOfMonth(date),
-    hour,
-  ).toISOString();
+  const wallTime =
+    getDayNumber(date) * MILLISECONDS_PER_DAY + hour * MILLISECONDS_PER_HOUR;
+  return new Date(convertFromWallTime(wallTime)).toISOString();
 }
 
 /** The device's calendar date at an ISO `timestamp`. */
@@ -112,12 +112,17 @@ export function getLocalDate(timestamp) {
   return getToday(new Date(timestamp));
 }
 
-const hourFormat = new Intl.DateTimeFormat(undefined, {
+const timeFormat = new Intl.DateTimeFormat(undefined, {
   hour: 'numeric',
   minute: '2-digit',
   timeZone: 'UTC',
 });
 
 export function formatHour(hour) {
-  return hourFormat.format(new Date(Date.UTC(2000, 0, 1, hour)));
+  return timeFormat.format(hour * MILLISECONDS_PER_HOUR);
+}
+
+/** The time of day that the device's clock shows at an ISO `timestamp`. */
+export function formatLocalTime(timestamp) {
+  return timeFormat.format(convertToWallTime(Date.parse(timestamp)));
 }

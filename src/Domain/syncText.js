@@ -1,5 +1,10 @@
 import { formatCount } from '../Utils/text';
-import { countDaysBetween, formatDate, getLocalDate } from './dates';
+import {
+  countDaysBetween,
+  formatDate,
+  formatLocalTime,
+  getLocalDate,
+} from './dates';
 
 const STATUS_TEXTS = {
   synced: {
@@ -65,13 +70,6 @@ const UNSUPPORTED_TEXT = {
     'Renewkey doesn’t sync on Android. If this phone is lost or reset, your cards, keys and passwords go with it. Export a backup of your cards, and keep another copy of each key: exports never contain them.',
 };
 
-// A formatter keeps the time zone of its creation, so it receives local fields as UTC.
-const timeFormat = new Intl.DateTimeFormat(undefined, {
-  hour: 'numeric',
-  minute: '2-digit',
-  timeZone: 'UTC',
-});
-
 /** Returns `{ title, message }`. */
 export function describeSyncStatus({ status, errorCode, isSupported }) {
   return isSupported
@@ -84,12 +82,8 @@ export function formatSyncTime(timestamp, today) {
     return 'never';
   }
   const date = getLocalDate(timestamp);
-  const localTime = new Date(timestamp);
   const dayName = ['today', 'yesterday'][countDaysBetween(date, today)];
-  const timeText = timeFormat.format(
-    Date.UTC(2000, 0, 1, localTime.getHours(), localTime.getMinutes()),
-  );
-  return `${dayName ?? formatDate(date)}, ${timeText}`;
+  return `${dayName ?? formatDate(date)}, ${formatLocalTime(timestamp)}`;
 }
 
 /** One short line for the Settings row. */

@@ -1,5 +1,7 @@
+import { changeIntlTimeZone } from '../../../test/support/changeIntlTimeZone';
 import {
   addDays,
+  getLocalTimestamp,
   countDaysBetween,
   formatDate,
   getMillisecondsUntilMidnight,
@@ -8,6 +10,7 @@ import {
   isValidDate,
 } from '../dates';
 import { getFirstWeekday, getMonthWeeks } from '../monthGrid';
+import { refreshTimeZone } from '../timeZone';
 
 afterEach(() => global.resetTimeZone());
 
@@ -44,6 +47,39 @@ describe('dates', () => {
       expect(isValidDate(value)).toBe(false);
     },
   );
+});
+
+describe('after a time-zone change that Date has not noticed', () => {
+  function moveToTimeZone(timeZone) {
+    changeIntlTimeZone(timeZone);
+    refreshTimeZone();
+  }
+
+  afterEach(() => {
+    jest.restoreAllMocks();
+    refreshTimeZone();
+  });
+
+  it.each([
+    ['2027-01-10T14:59:59.000Z', '2027-01-10'],
+    ['2027-01-10T15:00:00.000Z', '2027-01-11'],
+  ])('at %s, today in Tokyo is %s', (timestamp, expected) => {
+    moveToTimeZone('Asia/Tokyo');
+
+    expect(getToday(new Date(timestamp))).toBe(expected);
+  });
+
+  it.each([
+    ['America/New_York', '2027-03-13', 12, '2027-03-13T17:00:00.000Z'],
+    ['America/New_York', '2027-03-14', 9, '2027-03-14T13:00:00.000Z'],
+    ['America/New_York', '2027-03-14', 2, '2027-03-14T07:00:00.000Z'],
+    ['Europe/Berlin', '2027-03-28', 2, '2027-03-28T01:00:00.000Z'],
+    ['Asia/Kathmandu', '2027-01-10', 0, '2027-01-09T18:15:00.000Z'],
+  ])('in %s, %s at hour %d is %s', (timeZone, date, hour, expected) => {
+    moveToTimeZone(timeZone);
+
+    expect(getLocalTimestamp(date, hour)).toBe(expected);
+  });
 });
 
 describe('month grid', () => {

@@ -1,4 +1,5 @@
 import { getMillisecondsUntilMidnight, getToday } from '../../Domain/dates';
+import { refreshTimeZone } from '../../Domain/timeZone';
 import { selectIsAppActive } from '../selectors/session';
 import { todayChanged } from '../slices/sessionSlice';
 import { watchState } from './watchState';
@@ -7,6 +8,7 @@ export function startTodayListener(store) {
   let midnightTimer;
 
   function refreshToday() {
+    refreshTimeZone();
     clearTimeout(midnightTimer);
     midnightTimer = setTimeout(refreshToday, getMillisecondsUntilMidnight());
     store.dispatch(todayChanged(getToday()));
