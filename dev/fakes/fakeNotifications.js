@@ -10,6 +10,7 @@ export function createFakeNotifications({
   let unhandledPress = null;
 
   const notifications = {
+    losesAlarmsOnForceStop: platform === 'android',
     faults: { deny: false },
     delivered: [],
     settingsOpenCount: 0,

@@ -41,7 +41,9 @@ function getReminder({ id, data }) {
  * - `isPermitted()` and `requestPermission()` resolve with a boolean.
  * - `openSettings()` opens this app's notification settings.
  * - `listPending()` resolves with the reminders not yet delivered.
- * - `schedule(reminder)` rejects when `fireAt` is not in the future.
+ * - `losesAlarmsOnForceStop` is true where a force stop cancels the alarms of
+ *   reminders that `listPending` still lists.
+ * - `schedule(reminder)` replaces one with the same id, and rejects when `fireAt` is not in the future.
  * - `cancel(notificationId)` leaves a delivered notification in place.
  * - `subscribeToPresses(listener)` calls `listener(serviceId)`, also for a press that
  *   came before it, and returns the unsubscribe function.
@@ -77,6 +79,7 @@ export function createNotifications() {
   notifee.onForegroundEvent(handleEvent);
 
   return {
+    losesAlarmsOnForceStop: Platform.OS === 'android',
     isPermitted: async () =>
       isAuthorized(await notifee.getNotificationSettings()) &&
       !(await notifee.isChannelBlocked(CHANNEL.id)),

@@ -1,6 +1,9 @@
 import isEqual from 'lodash-es/isEqual';
 import { MAX_REMINDER_COUNT, planReminders } from './reminders';
 
+// A due reminder older than this lost its alarm and will never be delivered.
+const MAX_DELIVERY_DELAY = 24 * 60 * 60 * 1000;
+
 function containsReminder(reminders, reminder) {
   return reminders.some(
     other =>
@@ -25,9 +28,12 @@ function isStillValid(due, { services, secretRefs, settings }) {
  * `pending` into it. Android delivers up to an hour late, so a due reminder that is still valid stays.
  */
 export function getReminderChanges(pending, input) {
-  const now = input.now.toISOString();
+  const isAwaitingDelivery = ({ fireAt }) => {
+    const delay = input.now.getTime() - Date.parse(fireAt);
+    return delay >= 0 && delay < MAX_DELIVERY_DELAY;
+  };
   const keptDue = pending.filter(
-    reminder => reminder.fireAt <= now && isStillValid(reminder, input),
+    reminder => isAwaitingDelivery(reminder) && isStillValid(reminder, input),
   );
   const plan = planReminders({
     ...input,

@@ -5,7 +5,7 @@ import { getChargeDates, getNextRenewalDate } from './renewal';
 
 // Android's limit on pending notifications; iOS allows 64.
 export const MAX_REMINDER_COUNT = 50;
-export const REFILL_NOTIFICATION_ID = 'refill';
+const REFILL_NOTIFICATION_ID = 'refill';
 
 const LAST_DATE = '2999-12-31';
 

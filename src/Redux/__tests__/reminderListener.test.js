@@ -6,8 +6,10 @@ import {
   installFakeClock,
   startDevice,
 } from '../../../test/support/startDevice';
+import { changeIntlTimeZone } from '../../../test/support/changeIntlTimeZone';
 import { addDays } from '../../Domain/dates';
 import { MAX_REMINDER_COUNT, planReminders } from '../../Domain/reminders';
+import { refreshTimeZone } from '../../Domain/timeZone';
 import { selectServices } from '../selectors/records';
 import {
   deleteService,
@@ -31,7 +33,10 @@ async function returnAfterHours(device, hourCount) {
 }
 
 beforeEach(() => installFakeClock());
-afterEach(() => global.resetTimeZone());
+afterEach(() => {
+  jest.restoreAllMocks();
+  refreshTimeZone();
+});
 
 describe('reconciling', () => {
   const manualService = buildService({
@@ -71,6 +76,23 @@ describe('reconciling', () => {
     expect(device.notifications.getPending()).toHaveLength(1);
   });
 
+  it('cancels a due reminder that is still undelivered a day later', async () => {
+    const device = await startWithServices(manualService);
+
+    await returnAfterHours(device, 26);
+
+    expect(device.notifications.getPending()).toEqual([]);
+  });
+
+  it('schedules everything again at launch on Android, where a force stop loses the alarms', async () => {
+    const device = await startWithServices(manualService);
+    const schedule = jest.spyOn(device.notifications, 'schedule');
+
+    await device.restart();
+
+    expect(schedule).toHaveBeenCalledTimes(1);
+  });
+
   it('cancels a due reminder when its service is cancelled', async () => {
     const device = await startWithServices(manualService);
     await returnAfterHours(device, 1.5);
@@ -96,7 +118,7 @@ describe('reconciling', () => {
       buildService({ nextRenewal: '2027-02-17', renewalMode: 'manual' }),
     );
 
-    global.setTimeZone('Asia/Tokyo');
+    changeIntlTimeZone('Asia/Tokyo');
     await returnAfterHours(device, 0);
 
     expect(device.notifications.getPending()[0].fireAt).toBe(

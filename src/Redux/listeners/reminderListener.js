@@ -22,7 +22,7 @@ const INPUT_SELECTORS = [
   state => state.reminders.isPermitted,
 ];
 
-async function reconcileReminders(store, notifications) {
+async function reconcileReminders(store, notifications, mayHaveLostAlarms) {
   const isPermitted = await notifications.isPermitted();
   store.dispatch(permissionChecked(isPermitted));
   const pending = await notifications.listPending();
@@ -40,7 +40,8 @@ async function reconcileReminders(store, notifications) {
   for (const notificationId of idsToCancel) {
     await notifications.cancel(notificationId);
   }
-  for (const reminder of isPermitted ? remindersToSchedule : []) {
+  const reminders = mayHaveLostAlarms ? plan : remindersToSchedule;
+  for (const reminder of isPermitted ? reminders : []) {
     // Scheduling throws for a time that has passed during this loop.
     if (Date.parse(reminder.fireAt) > Date.now()) {
       await notifications.schedule(reminder);
@@ -53,15 +54,17 @@ async function reconcileReminders(store, notifications) {
 export function startReminderListener(store, { notifications }) {
   const enqueueTask = createTaskQueue();
   let isQueued = false;
+  let mayHaveLostAlarms = notifications.losesAlarmsOnForceStop;
 
   function requestReconciliation() {
     if (isQueued) {
       return;
     }
     isQueued = true;
-    enqueueTask(() => {
+    enqueueTask(async () => {
       isQueued = false;
-      return reconcileReminders(store, notifications);
+      await reconcileReminders(store, notifications, mayHaveLostAlarms);
+      mayHaveLostAlarms = false;
     }).catch(() => store.dispatch(reconciliationFailed()));
   }
 
