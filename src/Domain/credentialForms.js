@@ -1,5 +1,5 @@
 import { trimToNull } from '../Utils/text';
-import { checkLength, checkRequiredText, checkSecretSize } from './fieldRules';
+import { checkLength, checkRequiredText, checkSecret } from './fieldRules';
 import { isValidShortcutUrl, normalizeShortcutUrl } from './shortcutUrl';
 
 export function getKeyFormValues({ label, kind, expiryDate }) {
@@ -12,9 +12,9 @@ export function validateKeyForm(values, isNew) {
     accessKeyId:
       values.kind === 'accessKey' ? checkLength(values.accessKeyId) : null,
     secretValue:
-      isNew && values.secretValue.trim() === ''
+      isNew && values.secretValue === ''
         ? 'Paste or type the key.'
-        : checkSecretSize(values.secretValue),
+        : checkSecret(values.secretValue),
   };
 }
 
@@ -46,7 +46,7 @@ export function validateAccountForm(values) {
       'Enter the username or email.',
     ),
     accountId: checkLength(values.accountId),
-    password: checkSecretSize(values.password),
+    password: checkSecret(values.password),
     passkeyLocation: isLocationMissing
       ? 'Choose where the passkey is kept.'
       : null,

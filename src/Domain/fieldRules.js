@@ -25,7 +25,11 @@ export function checkOptionalInteger(text, minimum, maximum) {
   return text.trim() === '' ? null : checkInteger(text, minimum, maximum);
 }
 
-export function checkSecretSize(value) {
+/** An empty `value` is valid: it keeps the stored secret, or means that there is none. */
+export function checkSecret(value) {
+  if (value !== '' && value.trim() === '') {
+    return 'This has only spaces or line breaks. Delete them, or enter a value.';
+  }
   return isSecretTooLarge(value)
     ? `A secret can be up to ${MAX_SECRET_BYTES / 1024} KB.`
     : null;

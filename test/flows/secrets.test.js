@@ -144,6 +144,24 @@ describe('the key form', () => {
     );
   });
 
+  it.each([
+    ['Edit prod', 'Secret value'],
+    ['Edit account admin@example.com', 'Password'],
+  ])(
+    'in "%s" refuses to replace the secret with a line break',
+    async (buttonName, label) => {
+      const { keychain } = await openSampleCard();
+      await press(buttonName);
+      await fill(label, '\n');
+      await press('Save');
+
+      expect(
+        screen.getByText(/^This has only spaces or line breaks/),
+      ).toBeOnTheScreen();
+      expect([...keychain.items]).toEqual(seed.keychainItems);
+    },
+  );
+
   it('refuses a secret over 32 KB', async () => {
     await startNewKey();
     await fill('Secret value', 'é'.repeat(16385));

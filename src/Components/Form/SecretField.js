@@ -1,6 +1,6 @@
 import React, { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { SECRET_TIMEOUT_SECONDS } from '../../Constants/limits';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { applyMaskedEdit, maskSecret } from '../../Domain/secretMask';
@@ -15,13 +15,24 @@ import { SECRET_INPUT_PROPS } from './secretInputProps';
 
 const MAX_DOT_COUNT = 120;
 
+const HIDDEN_INPUT_PROPS = {
+  // Android offers no Paste menu in a field whose caret is hidden.
+  caretHidden: Platform.OS !== 'android',
+  cursorColor: 'transparent',
+  // Return would otherwise add a line break that nobody can see.
+  submitBehavior: 'blurAndSubmit',
+};
+
 function getHint(value, { hasStoredValue, isVerbatim, hint }) {
   if (isVerbatim && /^\s|\s$/.test(value)) {
     return 'Starts or ends with a space or a line break, which will be saved too.';
   }
-  return value === '' && hasStoredValue
+  if (!hasStoredValue) {
+    return hint;
+  }
+  return value === ''
     ? 'Leave this as it is to keep the saved value.'
-    : hint;
+    : 'Saving replaces the previous value.';
 }
 
 /**
@@ -50,12 +61,15 @@ function SecretField({
       setShownText(null);
       return;
     }
-    const timer = setTimeout(
-      () => setShownText(null),
-      SECRET_TIMEOUT_SECONDS * 1000,
-    );
+    const timer = setTimeout(() => {
+      // Typing on into the hidden field would replace the saved value.
+      if (isFocused) {
+        Keyboard.dismiss();
+      }
+      setShownText(null);
+    }, SECRET_TIMEOUT_SECONDS * 1000);
     return () => clearTimeout(timer);
-  }, [isShown, shownText]);
+  }, [isShown, shownText, isFocused]);
 
   async function showEditor() {
     setShownText(field.value || (await readStoredValue?.()) || '');
@@ -89,7 +103,7 @@ function SecretField({
             ref={field.ref}
             aria-label={label}
             value={isShown ? shownText : maskSecret(field.value)}
-            caretHidden={!isShown}
+            {...(!isShown && HIDDEN_INPUT_PROPS)}
             onChangeText={handleChangeText}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
