@@ -18,8 +18,12 @@ export function editService(service, changes, today) {
   const shownDate = getNextRenewalDate(service, today);
   const edited = updateRecord(service, { nextRenewal: shownDate, ...changes });
   const isNewDate = edited.nextRenewal !== shownDate;
+  const isNewTrial =
+    edited.trialEndDate !== null &&
+    edited.trialEndDate !== service.trialEndDate;
   const isSameSchedule =
     !isNewDate &&
+    !isNewTrial &&
     hasSameCycle(service, edited) &&
     service.currency === edited.currency &&
     service.status === edited.status;

@@ -33,10 +33,18 @@ export function useServiceForm({ serviceId, prefill }, onSaved) {
   const [original] = useState(() =>
     getOriginalService(store.getState(), { serviceId, prefill }),
   );
+  const defaultValues = getServiceFormValues(original);
+
+  function saveValues(values) {
+    // An untouched form does not return every field as stored: it drops an ended trial.
+    const untouched = { ...original, ...getServiceFields(defaultValues) };
+    return dispatch(saveService(untouched, getServiceFields(values)));
+  }
+
   const editForm = useEditForm({
-    defaultValues: getServiceFormValues(original),
+    defaultValues,
     validate: validateServiceForm,
-    save: values => dispatch(saveService(original, getServiceFields(values))),
+    save: saveValues,
     savedMessage: 'Card saved.',
     onSaved: () => onSaved(original.id),
   });

@@ -164,3 +164,26 @@ describe('an account form', () => {
     });
   });
 });
+
+describe('the form of a card whose trial has ended', () => {
+  it('keeps a renewal date that was pulled while the notes were edited', async () => {
+    const { cloud, service } = await openSyncedCard();
+    const endedTrial = updateRecord(service, {
+      nextRenewal: '2026-12-15',
+      trialEndDate: '2026-12-15',
+    });
+    await receiveRecord(cloud, 'services', endedTrial);
+    await press('Edit card');
+    await fill('Notes', 'Typed here');
+    await receiveRecord(
+      cloud,
+      'services',
+      updateRecord(endedTrial, { nextRenewal: '2027-02-20' }),
+    );
+
+    expect(await saveAndGetCloudRecord(cloud, service)).toMatchObject({
+      notes: 'Typed here',
+      nextRenewal: '2027-02-20',
+    });
+  });
+});

@@ -161,6 +161,16 @@ describe('editService', () => {
     ]);
   });
 
+  it('has no charge before a trial that was just set', () => {
+    const edited = editService(
+      lapsedService,
+      { trialEndDate: '2027-02-28' },
+      '2027-02-10',
+    );
+
+    expect(getChargeDates(edited, '2026-01-01', '2027-02-27')).toEqual([]);
+  });
+
   it('starts a monthly cycle from the date that a weekly one had reached', () => {
     const weeklyService = buildService({
       nextRenewal: '2027-01-31',
