@@ -13,6 +13,7 @@ import { clipboard } from './src/Api/clipboard';
 import DatePicker from './src/Api/DatePicker';
 import { files } from './src/Api/files';
 import { keychain } from './src/Api/keychain';
+import { nativeTheme } from './src/Api/nativeTheme';
 import { createNotifications } from './src/Api/notifications';
 import { screenCapture } from './src/Api/screenCapture';
 import { storage } from './src/Api/storage';
@@ -28,6 +29,7 @@ const adapters = {
   syncStore: createSyncStore(),
   files,
   appLifecycle,
+  nativeTheme,
   DatePicker,
 };
 

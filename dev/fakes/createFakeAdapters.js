@@ -3,6 +3,7 @@ import { createFakeBiometrics } from './fakeBiometrics';
 import { createFakeClipboard } from './fakeClipboard';
 import { createFakeFiles } from './fakeFiles';
 import { createFakeKeychain } from './fakeKeychain';
+import { createFakeNativeTheme } from './fakeNativeTheme';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakeScreenCapture } from './fakeScreenCapture';
 import { createFakeStorage } from './fakeStorage';
@@ -34,6 +35,7 @@ export function createFakeAdapters({
     clipboard: createFakeClipboard(appLifecycle, platform),
     syncStore: createFakeSyncStore({ cloud, isSupported: isIos }),
     files: createFakeFiles(),
+    nativeTheme: createFakeNativeTheme(),
     screenCapture: createFakeScreenCapture(),
     notifications: createFakeNotifications({
       platform,

@@ -1,5 +1,5 @@
 import React from 'react';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { createThemedStyles, useTheme } from '../context/ThemeContext';
 import { MAX_FONT_SCALE, typography } from '../theme';
 
@@ -11,7 +11,12 @@ function AppTextInput({ style, ...inputProps }) {
     <TextInput
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.primary}
+      // Android fills a selection with this colour as given; iOS makes it translucent.
+      selectionColor={
+        Platform.OS === 'android' ? colors.selection : colors.primary
+      }
+      cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
       keyboardAppearance={scheme}
       autoCorrect={false}
       style={[styles.input, style]}

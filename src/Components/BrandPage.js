@@ -32,11 +32,7 @@ function BrandPage({ title = 'Renewkey', message, testID, children }) {
           >
             {title}
           </AppText>
-          <AppText
-            aria-live="polite"
-            color="onHeaderSecondary"
-            style={styles.message}
-          >
+          <AppText color="onHeaderSecondary" style={styles.message}>
             {message}
           </AppText>
         </View>

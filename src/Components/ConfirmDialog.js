@@ -2,7 +2,8 @@ import React from 'react';
 import { View } from 'react-native';
 import Dialog from 'react-native-dialog';
 import { createThemedStyles } from '../context/ThemeContext';
-import { useCloseOnLock, useIsAppActive } from '../Hooks/useLock';
+import { useIsAppActive } from '../Hooks/useLock';
+import { useModal } from '../Hooks/useModal';
 import { radius, spacing, typography } from '../theme';
 import Button from './Button';
 
@@ -20,7 +21,7 @@ function ConfirmDialog({
   onDismiss = onCancel,
 }) {
   const styles = useStyles();
-  const mayShow = useCloseOnLock(true, onDismiss);
+  const mayShow = useModal(onDismiss);
   // A native modal is above the privacy cover, so it leaves while the cover shows.
   const isAppActive = useIsAppActive();
   if (!mayShow || !isAppActive) {
@@ -70,6 +71,8 @@ const useStyles = createThemedStyles(colors => ({
     margin: 0,
     padding: 20,
     paddingBottom: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.iconOutline,
     borderRadius: radius.header,
     backgroundColor: colors.surface,
   },

@@ -1,5 +1,6 @@
 import React from 'react';
 import { useIsLocked } from '../Hooks/useLock';
+import { useQueuedModal } from '../Hooks/useModal';
 import { useNotificationPermission } from '../Hooks/useReminders';
 import ConfirmDialog from './ConfirmDialog';
 
@@ -7,7 +8,8 @@ import ConfirmDialog from './ConfirmDialog';
 function NotificationPrompt() {
   const { shouldAsk, enable, postpone } = useNotificationPermission();
   const isLocked = useIsLocked();
-  if (!shouldAsk || isLocked) {
+  const isOpen = useQueuedModal(shouldAsk && !isLocked);
+  if (!isOpen) {
     return null;
   }
   return (

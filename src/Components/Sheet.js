@@ -10,7 +10,7 @@ import {
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../context/ThemeContext';
-import { useCloseOnLock } from '../Hooks/useLock';
+import { useModal } from '../Hooks/useModal';
 import { useReducedMotion } from '../Hooks/useReducedMotion';
 import { radius, spacing } from '../theme';
 import AppText from './AppText';
@@ -25,7 +25,7 @@ function Sheet({ title, onClose, isTall = false, children }) {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
-  const mayShow = useCloseOnLock(true, onClose);
+  const mayShow = useModal(onClose);
 
   useEffect(() => {
     const slideIn = Animated.timing(translateY, {
@@ -51,7 +51,7 @@ function Sheet({ title, onClose, isTall = false, children }) {
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.container, { paddingTop: insets.top + 32 }]}
+        style={[styles.container, { paddingTop: insets.top + spacing.sm }]}
       >
         <Pressable
           aria-hidden

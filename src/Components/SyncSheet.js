@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { SYNC_BADGES } from '../Constants/syncBadges';
 import { createThemedStyles } from '../context/ThemeContext';
 import { describeSyncStatus, formatSyncTime } from '../Domain/syncText';
+import { useAnnouncement } from '../Hooks/useAnnouncement';
 import { useConfirmUpload, useSyncDetails, useSyncNow } from '../Hooks/useSync';
 import { useToday } from '../Hooks/useToday';
 import { radius, spacing } from '../theme';
@@ -60,10 +61,11 @@ function SyncSheet({ onClose }) {
   const details = useSyncDetails();
   const { status, isSupported, lastSyncedAt, dirtyCount } = details;
   const { title, message } = describeSyncStatus(details);
+  useAnnouncement(title);
   return (
     <Sheet title="Sync" onClose={onClose}>
       <ScrollView contentContainerStyle={styles.content}>
-        <View aria-live="polite" style={styles.summary}>
+        <View style={styles.summary}>
           <AppText variant="strong">{title}</AppText>
           <AppText color="textSecondary">{message}</AppText>
         </View>

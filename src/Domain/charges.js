@@ -3,7 +3,7 @@ import { getDateInMonth, getMonthIndex } from './dates';
 import { getPriceOnDate } from './priceHistory';
 import { getChargeDates } from './renewal';
 
-export const FORECAST_MONTH_COUNT = 12;
+const FORECAST_MONTH_COUNT = 12;
 
 /** Returns `[{ service, date, amount }]` in the order of `services`. `amount` is null with no price. */
 export function getMonthCharges(services, monthIndex) {

@@ -48,7 +48,7 @@ export function groupCredentials(secretRefs, accounts) {
 }
 
 /** Returns `{ service, sortKey, searchText }`, the same object for the same `service`. */
-export const getServiceEntry = memoizeByReference(service => {
+const getServiceEntry = memoizeByReference(service => {
   const sortKey = normalizeText(service.name);
   return {
     service,

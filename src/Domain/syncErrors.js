@@ -6,7 +6,7 @@ const STATUSES_BY_CODE = {
 };
 
 const FIRST_RETRY_DELAY = 5 * 1000;
-export const MAX_RETRY_DELAY = 15 * 60 * 1000;
+const MAX_RETRY_DELAY = 15 * 60 * 1000;
 
 /** `retryAfterSeconds` is the wait that the cloud demands before the next request. */
 export function createSyncError(code, retryAfterSeconds = 0) {

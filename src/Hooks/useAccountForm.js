@@ -14,15 +14,15 @@ import { useEditForm } from './useEditForm';
 import { useRunAction } from './useRunAction';
 import { useStoredSecretReader } from './useStoredSecretReader';
 
-/** Edits the account `recordId`, or a new account of `serviceId`. */
-export function useAccountForm({ serviceId, recordId }) {
+/** Edits the account `accountRecordId`, or a new account of `serviceId`. */
+export function useAccountForm({ serviceId, accountRecordId }) {
   const dispatch = useDispatch();
   const store = useStore();
   const runAction = useRunAction();
   const showToast = useShowToast();
   const [original] = useState(
     () =>
-      selectAccountsById(store.getState())[recordId] ??
+      selectAccountsById(store.getState())[accountRecordId] ??
       createAccount({ serviceId, username: '' }),
   );
   const editForm = useEditForm({
@@ -39,7 +39,7 @@ export function useAccountForm({ serviceId, recordId }) {
       useSecretRef(original.passwordRefId),
     ),
     removeAccount: () =>
-      runAction(deleteAccount(recordId), () => {
+      runAction(deleteAccount(accountRecordId), () => {
         showToast({ title: 'Account deleted.' });
         editForm.leaveForm();
       }),

@@ -1,6 +1,8 @@
 import groupBy from 'lodash-es/groupBy';
 import { useMemo } from 'react';
 import { getForecast, getMonthCharges, sumCharges } from '../Domain/charges';
+import { isBilled } from '../Domain/money';
+import { getFirstChargeDate } from '../Domain/renewal';
 import { getMonthlyBreakdown } from '../Domain/spending';
 import { useCurrencies, useServicesByName } from './useServices';
 import { useToday } from './useToday';
@@ -24,6 +26,12 @@ export function useSpending(currency) {
   return useMemo(
     () => ({
       forecast: getForecast(services, currency, today),
+      undatedCount: services.filter(
+        service =>
+          service.currency === currency &&
+          isBilled(service) &&
+          !getFirstChargeDate(service),
+      ).length,
       categories: getMonthlyBreakdown(services, currency, 'category'),
       paymentMethods: getMonthlyBreakdown(services, currency, 'paymentMethod'),
     }),

@@ -3,6 +3,7 @@ import mapValues from 'lodash-es/mapValues';
 import pickBy from 'lodash-es/pickBy';
 import { useCallback, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import { useShowToast } from '../context/ToastContext';
 import { getUserMessage } from '../Utils/errors';
 
@@ -47,6 +48,12 @@ export function useEditForm({
     navigate();
   }
 
+  function showFirstError(errors) {
+    const [[fieldName, { message }]] = Object.entries(errors);
+    form.setFocus(fieldName);
+    AccessibilityInfo.announceForAccessibility(message);
+  }
+
   async function saveValues(values) {
     if (isSaving.current || mayLeave.current) {
       return;
@@ -58,11 +65,8 @@ export function useEditForm({
       leaveForm(onSaved);
     } catch (error) {
       if (error.fieldName) {
-        form.setError(
-          error.fieldName,
-          { message: error.message },
-          { shouldFocus: true },
-        );
+        form.setError(error.fieldName, { message: error.message });
+        showFirstError({ [error.fieldName]: error });
       } else {
         showToast({ title: getUserMessage(error), isError: true });
       }
@@ -73,9 +77,7 @@ export function useEditForm({
 
   return {
     form,
-    submit: form.handleSubmit(saveValues, errors =>
-      form.setFocus(Object.keys(errors)[0]),
-    ),
+    submit: form.handleSubmit(saveValues, showFirstError),
     isSubmitting: form.formState.isSubmitting,
     leaveForm,
     isDiscardPending: blockedAction !== null,

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   selectAuthenticationStatus,
@@ -26,15 +25,4 @@ export function useUnlock() {
     status: useSelector(selectAuthenticationStatus),
     unlock: () => dispatch(unlockApp()),
   };
-}
-
-/** Closes an open sheet or dialog when the app locks. Returns whether it may show. */
-export function useCloseOnLock(isOpen, onClose) {
-  const isLocked = useIsLocked();
-  useEffect(() => {
-    if (isLocked && isOpen) {
-      onClose();
-    }
-  }, [isLocked, isOpen, onClose]);
-  return isOpen && !isLocked;
 }

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { selectSettings } from '../Redux/selectors/session';
+import { selectAppearance, selectSettings } from '../Redux/selectors/session';
 import { saveSettings } from '../Redux/thunks/session';
 import { useRunAction } from './useRunAction';
 
@@ -12,5 +12,5 @@ export function useSettings() {
 }
 
 export function useAppearance() {
-  return useSelector(state => selectSettings(state).appearance);
+  return useSelector(selectAppearance);
 }

@@ -14,6 +14,7 @@ const sharedColors = {
   toastAction: '#9CD0F5',
   lightGlyph: '#FFFFFF',
   darkGlyph: '#17222E',
+  selection: 'rgba(74, 155, 216, 0.35)',
   transparent: 'transparent',
 };
 

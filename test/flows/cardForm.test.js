@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildService } from '../support/builders';
 import {
   choose,
@@ -68,6 +69,17 @@ describe('the card form', () => {
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
+  });
+
+  it('announces the first error to a screen reader', async () => {
+    await openEditCard();
+    await fill('Price', 'abc');
+    await fill('Name', '');
+    await press('Save');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Enter a name.',
+    );
   });
 
   it('keeps the draft and says so when the save fails', async () => {

@@ -51,6 +51,19 @@ describe('the notification permission', () => {
     expect(notifications.getPending()).toHaveLength(1);
   });
 
+  it('is asked for only once an open sheet has closed', async () => {
+    const adapters = await renderApp({ seed });
+    await press(/^Sort and filter/);
+    adapters.notifications.faults.deny = true;
+    await setAppState(adapters, 'inactive', 'active');
+    await advanceTime();
+    expect(screen.queryByText('Get renewal reminders?')).toBeNull();
+
+    await press('Done');
+
+    expect(screen.getByText('Get renewal reminders?')).toBeOnTheScreen();
+  });
+
   it('is not asked for again after "Not now"', async () => {
     const adapters = await renderApp({ seed, isNotificationGranted: false });
     await press('Not now');
@@ -137,6 +150,14 @@ describe('Settings', () => {
       expect(screen.getByRole('radio', { name: optionName })).toBeChecked();
     },
   );
+
+  it('applies the appearance to native controls', async () => {
+    const { nativeTheme } = await renderApp();
+    await openTab('Settings');
+    await choose('Dark');
+
+    expect(nativeTheme.appearance).toBe('dark');
+  });
 
   it('states in About that there is no tracking', async () => {
     await renderApp();

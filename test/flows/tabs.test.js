@@ -184,6 +184,14 @@ describe('Spending', () => {
     ]);
   });
 
+  it('says that the chart leaves out a service with no date', async () => {
+    await choose('EUR');
+
+    expect(
+      screen.getByText('Leaves out 1 service with no renewal date.'),
+    ).toBeOnTheScreen();
+  });
+
   it('lists the services of a payment method in every currency', async () => {
     await press('Visa, $10.00 a month, 50%');
 

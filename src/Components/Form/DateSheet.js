@@ -2,7 +2,7 @@ import React, { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAdapters } from '../../context/AdapterContext';
 import { useTheme } from '../../context/ThemeContext';
-import { useCloseOnLock } from '../../Hooks/useLock';
+import { useModal } from '../../Hooks/useModal';
 import { spacing } from '../../theme';
 import Button from '../Button';
 import Sheet from '../Sheet';
@@ -12,7 +12,7 @@ function DateSheet({ title, initialDate, onSelect, onClose }) {
   const { DatePicker } = useAdapters();
   const { colors, scheme } = useTheme();
   const [date, setDate] = useState(initialDate);
-  useCloseOnLock(true, onClose);
+  useModal(onClose);
 
   function selectDate(selectedDate) {
     onClose();

@@ -22,7 +22,7 @@ function Field({ label, hint, error, focusRef, style, children }) {
       {error ? (
         <AppText
           role="alert"
-          aria-live="polite"
+
           variant="caption"
           color="error"
         >

@@ -1,3 +1,4 @@
+import { startAppearanceListener } from './appearanceListener';
 import { startIndexListener } from './indexListener';
 import { startKeychainDeletionListener } from './keychainDeletionListener';
 import { startLockListener } from './lockListener';
@@ -11,6 +12,7 @@ import { startTodayListener } from './todayListener';
 const LISTENERS = [
   startLockListener,
   startTodayListener,
+  startAppearanceListener,
   startScreenCaptureListener,
   startKeychainDeletionListener,
   startReminderListener,

@@ -7,7 +7,7 @@ import {
 import { dataReducer } from '../dataReducer';
 import { createChunkedStorage } from './chunkedStorage';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 // The entry with key N converts data of format N - 1 to format N.
 const MIGRATIONS = {};

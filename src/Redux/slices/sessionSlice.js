@@ -11,6 +11,7 @@ const sessionSlice = createSlice({
     today: getToday(),
     systemPromptCount: 0,
     secretScreenCount: 0,
+    modalCount: 0,
   }),
   reducers: {
     authenticationStarted: state => {
@@ -35,6 +36,12 @@ const sessionSlice = createSlice({
     systemPromptClosed: state => {
       state.systemPromptCount -= 1;
     },
+    modalOpened: state => {
+      state.modalCount += 1;
+    },
+    modalClosed: state => {
+      state.modalCount -= 1;
+    },
     secretScreenShown: state => {
       state.secretScreenCount += 1;
     },
@@ -52,6 +59,8 @@ export const {
   todayChanged,
   systemPromptOpened,
   systemPromptClosed,
+  modalOpened,
+  modalClosed,
   secretScreenShown,
   secretScreenHidden,
 } = sessionSlice.actions;

@@ -51,7 +51,7 @@ function AccountCard({ account }) {
         icon="pencil-outline"
         label={`Edit account ${username}`}
         onPress={() =>
-          navigation.navigate('EditAccount', { serviceId, recordId: id })
+          navigation.navigate('EditAccount', { serviceId, accountRecordId: id })
         }
       />
     </>

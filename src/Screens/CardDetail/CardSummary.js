@@ -5,13 +5,23 @@ import HeaderPanel from '../../Components/HeaderPanel';
 import ServiceIcon from '../../Components/ServiceIcon';
 import { CATEGORY_LABELS } from '../../Constants/labels';
 import { describeMonthlyCost } from '../../Domain/money';
+import { useIsLargeText } from '../../Hooks/useIsLargeText';
+import { useIsSmallScreen } from '../../Hooks/useIsSmallScreen';
 import { MAX_FIXED_FONT_SCALE, spacing } from '../../theme';
 import { joinParts } from '../../Utils/text';
 
 const MAX_TITLE_LENGTH = 24;
+// The characters of name and price that fit on one line.
+const MAX_SIDE_BY_SIDE_LENGTH = 18;
 
 function CardSummary({ service }) {
   const { value, valueCaption } = describeMonthlyCost(service);
+  const isSmallScreen = useIsSmallScreen();
+  const isLargeText = useIsLargeText();
+  const isStacked =
+    isSmallScreen ||
+    isLargeText ||
+    service.name.length + (value?.length ?? 0) > MAX_SIDE_BY_SIDE_LENGTH;
   return (
     <HeaderPanel>
       <View style={styles.row}>
@@ -20,7 +30,7 @@ function CardSummary({ service }) {
           catalogId={service.catalogId}
           size={64}
         />
-        <View style={styles.columns}>
+        <View style={[styles.texts, !isStacked && styles.columns]}>
           <View style={styles.names}>
             <AppText
               role="heading"
@@ -36,7 +46,10 @@ function CardSummary({ service }) {
               {joinParts([service.plan, CATEGORY_LABELS[service.category]])}
             </AppText>
           </View>
-          <View accessible style={styles.cost}>
+          <View
+            accessible
+            style={isStacked ? styles.costLine : styles.costColumn}
+          >
             {Boolean(value) && (
               <AppText
                 variant="title"
@@ -63,16 +76,20 @@ function CardSummary({ service }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  texts: { flex: 1 },
   columns: {
-    flex: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.md,
-    rowGap: spacing.xs,
+    gap: spacing.md,
   },
-  cost: { alignItems: 'flex-end' },
+  costColumn: { alignItems: 'flex-end' },
+  costLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+  },
   names: { flexShrink: 1 },
 });
 

@@ -31,7 +31,7 @@ function EditAccountScreen({ route }) {
     name: ['signInMethod', 'password', 'isPasswordRemoved'],
     control: editForm.form.control,
   });
-  const isNew = !route.params.recordId;
+  const isNew = !route.params.accountRecordId;
   return (
     <FormScreen
       title={isNew ? 'New account' : 'Edit account'}

@@ -9,6 +9,9 @@ import { useCredentialCounts } from '../../Hooks/useServices';
 import { useToday } from '../../Hooks/useToday';
 import { formatCount, joinParts } from '../../Utils/text';
 
+const formatUnbrokenCount = (count, noun) =>
+  formatCount(count, noun).replace(' ', '\u00A0');
+
 function ServiceSummaryRow({ service, showsRenewal, isFirst, isLast }) {
   const today = useToday();
   const { keyCount, accountCount } = useCredentialCounts(service.id);
@@ -20,8 +23,8 @@ function ServiceSummaryRow({ service, showsRenewal, isFirst, isLast }) {
       ? `${isTrial ? 'Trial ends' : 'Renews'} ${formatDate(renewalDate)}`
       : joinParts([
           service.plan,
-          keyCount > 0 && formatCount(keyCount, 'key'),
-          accountCount > 0 && formatCount(accountCount, 'account'),
+          keyCount > 0 && formatUnbrokenCount(keyCount, 'key'),
+          accountCount > 0 && formatUnbrokenCount(accountCount, 'account'),
         ]);
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>

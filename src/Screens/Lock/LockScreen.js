@@ -2,6 +2,7 @@ import React from 'react';
 import { Platform } from 'react-native';
 import BrandPage from '../../Components/BrandPage';
 import Button from '../../Components/Button';
+import { useAnnouncement } from '../../Hooks/useAnnouncement';
 import { useUnlock } from '../../Hooks/useLock';
 
 const PASSCODE_PATH =
@@ -16,6 +17,7 @@ const PROBLEM_MESSAGES = {
 function LockScreen() {
   const { status, unlock } = useUnlock();
   const problemMessage = PROBLEM_MESSAGES[status];
+  useAnnouncement(problemMessage);
   return (
     <BrandPage
       message={problemMessage ?? 'Your subscriptions and keys are locked.'}

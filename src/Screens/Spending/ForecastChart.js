@@ -8,6 +8,7 @@ import { createThemedStyles } from '../../context/ThemeContext';
 import { formatMonth } from '../../Domain/dates';
 import { formatMoney } from '../../Domain/money';
 import { MAX_FIXED_FONT_SCALE, spacing } from '../../theme';
+import { formatCount } from '../../Utils/text';
 
 const MAX_BAR_HEIGHT = 116;
 const MIN_BAR_HEIGHT = 4;
@@ -15,6 +16,7 @@ const MIN_BAR_HEIGHT = 4;
 /** Each bar is a button whose label is its text equivalent. */
 function ForecastChart({
   forecast,
+  undatedCount,
   currency,
   selectedMonthIndex,
   onSelectMonth,
@@ -75,6 +77,12 @@ function ForecastChart({
           </Touchable>
         ))}
       </View>
+      {undatedCount > 0 && (
+        <AppText variant="caption" color="textSecondary">
+          Leaves out {formatCount(undatedCount, 'service')} with no renewal
+          date.
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -58,7 +58,8 @@ function SpendingScreen() {
   const currency = currencies.includes(chosenCurrency)
     ? chosenCurrency
     : currencies[0];
-  const { forecast, categories, paymentMethods } = useSpending(currency);
+  const { forecast, undatedCount, categories, paymentMethods } =
+    useSpending(currency);
 
   if (!currency) {
     return (
@@ -91,6 +92,7 @@ function SpendingScreen() {
         )}
         <ForecastChart
           forecast={forecast}
+          undatedCount={undatedCount}
           currency={currency}
           selectedMonthIndex={monthIndex}
           onSelectMonth={selectMonth}
