@@ -65,6 +65,10 @@ html {
     margin: 16px 0 0 calc(50vw - 415px);
     transform: translateZ(0);
   }
+  [role='dialog'] {
+    overflow: hidden;
+    border-radius: 28px;
+  }
   #app {
     border-radius: 28px;
     box-shadow: 0 12px 40px rgb(23 34 46 / 25%);

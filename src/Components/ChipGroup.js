@@ -3,41 +3,28 @@ import { ScrollView, View } from 'react-native';
 import { createThemedStyles } from '../context/ThemeContext';
 import { radius, sizes, spacing } from '../theme';
 import AppText from './AppText';
-import Touchable from './Touchable';
+import RadioGroup from './RadioGroup';
 
-/** One choice among `options`, `[{ value, label }]`. The chips wrap unless `isScrollable`. */
-function ChipGroup({ label, options, value, onChange, isScrollable = false }) {
+/** A RadioGroup of chips, which wrap unless `isScrollable`. */
+function ChipGroup({ isScrollable = false, ...groupProps }) {
   const styles = useStyles();
   const chips = (
-    <View
-      role="radiogroup"
-      aria-label={label}
+    <RadioGroup
+      {...groupProps}
       style={[styles.group, isScrollable ? styles.scrollable : styles.wrapping]}
-    >
-      {options.map(option => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
+      optionStyle={styles.target}
+      renderOption={(label, isSelected) => (
+        <View style={[styles.chip, isSelected && styles.selectedChip]}>
+          <AppText
+            variant="label"
+            color={isSelected ? 'primary' : 'textSecondary'}
+            numberOfLines={1}
           >
-            <View style={[styles.chip, isSelected && styles.selectedChip]}>
-              <AppText
-                variant="label"
-                color={isSelected ? 'primary' : 'textSecondary'}
-                numberOfLines={1}
-              >
-                {option.label}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+            {label}
+          </AppText>
+        </View>
+      )}
+    />
   );
   if (!isScrollable) {
     return chips;

@@ -3,39 +3,28 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../context/ThemeContext';
 import { radius, spacing } from '../theme';
 import AppText from './AppText';
-import Touchable from './Touchable';
+import RadioGroup from './RadioGroup';
 
-/** One choice among two to four `options`, `[{ value, label }]`. */
-function SegmentedControl({ label, options, value, onChange, style }) {
+/** A RadioGroup of two to four equal segments. */
+function SegmentedControl({ style, ...groupProps }) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
-      {options.map(option => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
+    <RadioGroup
+      {...groupProps}
+      style={[styles.track, style]}
+      optionStyle={styles.target}
+      renderOption={(label, isSelected) => (
+        <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+          <AppText
+            variant="label"
+            color={isSelected ? 'primary' : 'textSecondary'}
+            style={styles.text}
           >
-            <View
-              style={[styles.segment, isSelected && styles.selectedSegment]}
-            >
-              <AppText
-                variant="label"
-                color={isSelected ? 'primary' : 'textSecondary'}
-                style={styles.text}
-              >
-                {option.label}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+            {label}
+          </AppText>
+        </View>
+      )}
+    />
   );
 }
 

@@ -40,3 +40,5 @@ export const PASSKEY_LOCATION_LABELS = {
   securityKey: 'Security key',
   other: 'Other',
 };
+
+export const SECRET_MASK = '••••••••';

@@ -9,6 +9,12 @@ import { isLive } from './records';
 import { getNextRenewalDate } from './renewal';
 import { normalizeText } from './search';
 
+export const DEFAULT_LIST_OPTIONS = {
+  sortOrder: 'name',
+  category: null,
+  status: null,
+};
+
 const AFTER_EVERY_DATE = '9999';
 
 const showAsCancelled = memoizeByReference(tombstone => ({

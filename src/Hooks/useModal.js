@@ -5,17 +5,21 @@ import { useIsLocked } from './useLock';
 
 const DISMISSAL_DURATION = 400;
 
-/** Registers a mounted sheet or dialog and closes it when the app locks. Returns whether it may show. */
-export function useModal(onClose) {
+/** While the caller is mounted, a dialog that opens by itself waits. */
+export function useBlockQueuedModals() {
   const dispatch = useDispatch();
-  const isLocked = useIsLocked();
-
   useEffect(() => {
     dispatch(modalOpened());
     return () => {
       dispatch(modalClosed());
     };
   }, [dispatch]);
+}
+
+/** Closes a mounted sheet or dialog when the app locks. Returns whether it may show. */
+export function useModal(onClose) {
+  const isLocked = useIsLocked();
+  useBlockQueuedModals();
 
   useEffect(() => {
     if (isLocked) {

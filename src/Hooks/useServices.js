@@ -1,7 +1,11 @@
 import { useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { filterByQuery } from '../Domain/search';
-import { filterEntries, sortEntries } from '../Domain/serviceList';
+import {
+  DEFAULT_LIST_OPTIONS,
+  filterEntries,
+  sortEntries,
+} from '../Domain/serviceList';
 import * as records from '../Redux/selectors/records';
 import { useToday } from './useToday';
 
@@ -30,7 +34,10 @@ export function usePaymentMethods() {
 }
 
 /** The service entries that match `query` and the filters of `listOptions`, in its order. */
-export function useServiceEntries(query, { sortOrder, category, status }) {
+export function useServiceEntries(
+  query,
+  { sortOrder, category, status } = DEFAULT_LIST_OPTIONS,
+) {
   const entries = useSelector(records.selectServiceEntries);
   const currencies = useCurrencies();
   const today = useToday();

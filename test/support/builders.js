@@ -5,7 +5,7 @@ import {
 } from '../../src/Domain/records';
 import { serializeSecretItem } from '../../src/Domain/secretItem';
 
-export const OLD_TIMESTAMP = '2020-01-01T12:00:00.000Z';
+const OLD_TIMESTAMP = '2020-01-01T12:00:00.000Z';
 
 export function buildService(fields) {
   return createService({

@@ -6,6 +6,7 @@ import LinkButton from '../../Components/LinkButton';
 import ListRow from '../../Components/ListRow';
 import Notice from '../../Components/Notice';
 import SecretText from '../../Components/SecretText';
+import { SECRET_MASK } from '../../Constants/labels';
 import { useShowToast } from '../../context/ToastContext';
 import {
   useCopySecret,
@@ -15,8 +16,6 @@ import {
 } from '../../Hooks/useSecret';
 import { spacing } from '../../theme';
 import { joinParts } from '../../Utils/text';
-
-const MASK = '••••••••';
 
 /** A key or a password. `name` identifies it in the labels of its buttons. */
 function SecretRow({
@@ -74,7 +73,7 @@ function SecretRow({
       )}
     </>
   );
-  const stateText = item ? `hides in ${secondsLeft}\u00A0s` : MASK;
+  const stateText = item ? `hides in ${secondsLeft}\u00A0s` : SECRET_MASK;
 
   return (
     <View>

@@ -9,12 +9,6 @@ import { spacing } from '../../theme';
 import { createOptions } from '../../Utils/options';
 import { joinParts } from '../../Utils/text';
 
-export const DEFAULT_LIST_OPTIONS = {
-  sortOrder: 'name',
-  category: null,
-  status: null,
-};
-
 const SORT_LABELS = { name: 'A–Z', price: 'Price', renewal: 'Next renewal' };
 const ALL_OPTION = { value: null, label: 'All' };
 const GROUPS = [

@@ -9,6 +9,7 @@ import MessageCard from '../../Components/MessageCard';
 import SectionHeader from '../../Components/SectionHeader';
 import ShowAllRow from '../../Components/ShowAllRow';
 import VirtualList from '../../Components/VirtualList';
+import { DEFAULT_LIST_OPTIONS } from '../../Domain/serviceList';
 import { useAndroidBack } from '../../Hooks/useAndroidBack';
 import { useSearchQuery } from '../../Hooks/useSearchQuery';
 import {
@@ -18,10 +19,7 @@ import {
 import { useToday } from '../../Hooks/useToday';
 import { formatInteger } from '../../Utils/text';
 import HomeSearchBar from './HomeSearchBar';
-import ListOptionsSheet, {
-  DEFAULT_LIST_OPTIONS,
-  describeListOptions,
-} from './ListOptionsSheet';
+import ListOptionsSheet, { describeListOptions } from './ListOptionsSheet';
 import MonthlyTotals from './MonthlyTotals';
 import ServiceSummaryRow from './ServiceSummaryRow';
 import UpcomingRow from './UpcomingRow';

@@ -14,12 +14,10 @@ import { useServiceEntries } from '../../Hooks/useServices';
 import { spacing } from '../../theme';
 import { formatCount } from '../../Utils/text';
 
-const LIST_OPTIONS = { sortOrder: 'name', category: null, status: null };
-
 /** Picks the card for the keys of a .env file. */
 function CardStep({ keyCount, onChoose }) {
   const search = useSearchQuery();
-  const entries = useServiceEntries(search.query, LIST_OPTIONS);
+  const entries = useServiceEntries(search.query);
   const name = search.text.trim();
 
   function chooseCard(card) {

@@ -4,6 +4,7 @@ import ConfirmDialog from '../../Components/ConfirmDialog';
 import { useCaptureBlock } from '../../Hooks/useCaptureBlock';
 import { useImportFile } from '../../Hooks/useImportFile';
 import { useImportSave } from '../../Hooks/useImportSave';
+import { useBlockQueuedModals } from '../../Hooks/useModal';
 import CardStep from './CardStep';
 import ErrorStep from './ErrorStep';
 import PasteStep from './PasteStep';
@@ -23,6 +24,8 @@ function ImportExportScreen({ navigation }) {
   const [pasteStatus, setPasteStatus] = useState(null);
   const [isDiscardPending, setIsDiscardPending] = useState(false);
   const cancelDiscard = useCallback(() => setIsDiscardPending(false), []);
+  // The notification prompt would cover the advice to delete the original file.
+  useBlockQueuedModals();
   useCaptureBlock(Boolean(file || pasteStatus));
 
   function returnToStart() {

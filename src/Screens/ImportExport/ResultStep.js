@@ -9,6 +9,7 @@ import {
   getRowNoun,
   hasSecrets,
 } from '../../Domain/import/importText';
+import { useAnnouncement } from '../../Hooks/useAnnouncement';
 import { spacing } from '../../theme';
 import { formatCount, formatInteger } from '../../Utils/text';
 import CenteredPage from './CenteredPage';
@@ -24,7 +25,7 @@ const STOP_STATES = {
   failed: { icon: 'alert-outline', tone: 'error', title: 'Import stopped' },
 };
 
-function getState(result) {
+function describeResult(result) {
   const { stop, savedCount, totalCount } = result;
   if (!stop) {
     return {
@@ -54,6 +55,8 @@ function ResultStep({
   onDone,
 }) {
   const { source, rowErrors } = parsedFile;
+  const resultState = describeResult(result);
+  useAnnouncement(`${resultState.title}. ${resultState.message}`);
   const footer = (
     <StickyFooter>
       {result.stop ? (
@@ -75,9 +78,7 @@ function ResultStep({
   );
   return (
     <CenteredPage footer={footer}>
-      <View aria-live="polite">
-        <EmptyState {...getState(result)} />
-      </View>
+      <EmptyState {...resultState} />
       <View style={styles.notices}>
         {hasSecrets(parsedFile) && !file.isPasted && result.savedCount > 0 && (
           <Notice

@@ -6,8 +6,7 @@ import Checkbox from '../../Components/Checkbox';
 import IconCircle from '../../Components/IconCircle';
 import ListRow from '../../Components/ListRow';
 import ServiceIcon from '../../Components/ServiceIcon';
-
-const MASK = '••••••••';
+import { SECRET_MASK } from '../../Constants/labels';
 
 function ReviewRow({ item, isKey, isSelected, isFirst, isLast, onToggle }) {
   const { id, card, title, subtitle, badges, hasSecret, isSelectable } = item;
@@ -15,7 +14,7 @@ function ReviewRow({ item, isKey, isSelected, isFirst, isLast, onToggle }) {
     <>
       {hasSecret && (
         <AppText aria-hidden variant="mono" color="textSecondary">
-          {MASK}
+          {SECRET_MASK}
         </AppText>
       )}
       <BadgeList badges={badges} />
