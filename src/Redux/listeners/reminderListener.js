@@ -1,11 +1,7 @@
 import { getReminderChanges } from '../../Domain/reminderChanges';
 import { createTaskQueue } from '../../Utils/createTaskQueue';
 import { selectSecretRefsById, selectServicesById } from '../selectors/records';
-import {
-  selectIsAppActive,
-  selectSettings,
-  selectToday,
-} from '../selectors/session';
+import { selectSettings, selectToday } from '../selectors/session';
 import {
   permissionChecked,
   reconciliationFailed,
@@ -22,9 +18,14 @@ const INPUT_SELECTORS = [
   state => state.reminders.isPermitted,
 ];
 
-async function reconcileReminders(store, notifications, mayHaveLostAlarms) {
+async function checkPermission(store, notifications) {
   const isPermitted = await notifications.isPermitted();
   store.dispatch(permissionChecked(isPermitted));
+  return isPermitted;
+}
+
+async function reconcileReminders(store, notifications, mayHaveLostAlarms) {
+  const isPermitted = await checkPermission(store, notifications);
   const pending = await notifications.listPending();
   const state = store.getState();
   const { plan, idsToCancel, remindersToSchedule } = getReminderChanges(
@@ -54,6 +55,7 @@ async function reconcileReminders(store, notifications, mayHaveLostAlarms) {
 export function startReminderListener(store, { notifications }) {
   const enqueueTask = createTaskQueue();
   let isQueued = false;
+  let wasInBackground = false;
   let mayHaveLostAlarms = notifications.losesAlarmsOnForceStop;
 
   function requestReconciliation() {
@@ -68,16 +70,24 @@ export function startReminderListener(store, { notifications }) {
     }).catch(() => store.dispatch(reconciliationFailed()));
   }
 
+  // Becoming active without leaving, as after Face ID, can change only the permission.
+  function handleAppState(appState) {
+    if (appState === 'background') {
+      wasInBackground = true;
+    } else if (appState === 'active' && wasInBackground) {
+      wasInBackground = false;
+      requestReconciliation();
+    } else if (appState === 'active') {
+      checkPermission(store, notifications).catch(requestReconciliation);
+    }
+  }
+
   requestReconciliation();
   return [
     ...INPUT_SELECTORS.map(selectInput =>
       watchState(store, selectInput, requestReconciliation),
     ),
-    watchState(
-      store,
-      selectIsAppActive,
-      isActive => isActive && requestReconciliation(),
-    ),
+    watchState(store, state => state.session.appState, handleAppState),
     notifications.subscribeToPresses(serviceId =>
       store.dispatch(reminderPressed(serviceId)),
     ),
