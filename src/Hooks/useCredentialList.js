@@ -12,6 +12,9 @@ import { scanKeychain } from '../Redux/thunks/secretReads';
 import { useIsContentVisible } from './useLock';
 import { useToday } from './useToday';
 
+// Lets the list draw first, and makes one scan of a burst of changes.
+const SCAN_DELAY = 250;
+
 /** `filter` is 'all', 'keys', 'accounts' or 'attention'. Scans the keychain while `isFocused`. */
 export function useCredentialList({ query, filter, isFocused }) {
   const dispatch = useDispatch();
@@ -23,7 +26,11 @@ export function useCredentialList({ query, filter, isFocused }) {
   useEffect(() => {
     if (isVisible) {
       // Without the scan, Copy still reports each missing secret.
-      dispatch(scanKeychain()).catch(() => {});
+      const timer = setTimeout(
+        () => dispatch(scanKeychain()).catch(() => {}),
+        SCAN_DELAY,
+      );
+      return () => clearTimeout(timer);
     }
   }, [dispatch, isVisible, secretRefs]);
 
