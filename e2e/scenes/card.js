@@ -98,7 +98,13 @@ module.exports = [
       await app.fill('Search popular services', 'Nimbus Host');
     },
   },
-  { name: 'notification-prompt', prepare: addLongNamedCard },
+  {
+    name: 'notification-prompt',
+    async prepare(app) {
+      await addLongNamedCard(app);
+      await app.getButton('Continue').waitFor();
+    },
+  },
   {
     name: 'card-long-name',
     async prepare(app) {

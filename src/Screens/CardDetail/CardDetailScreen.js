@@ -8,7 +8,7 @@ import { useService } from '../../Hooks/useCard';
 import CardContent from './CardContent';
 
 // The offset at which the name in the summary has scrolled out of view.
-const TITLE_SCROLL_OFFSET = 40;
+const TITLE_SCROLL_OFFSET = 24;
 
 function CardDetailScreen({ navigation, route }) {
   useCaptureBlock();
