@@ -15,7 +15,9 @@ function KeyRow({ secretRef, isFirst, isLast }) {
   const navigation = useNavigation();
   const today = useToday();
   const footer = (
-    <View style={styles.footer}>
+    <View
+      style={[styles.footer, secretRef.expiryDate && styles.footerWithBadge]}
+    >
       <AppText variant="caption" color="textSecondary">
         Changed {formatDate(getLocalDate(secretRef.secretUpdatedAt))}
       </AppText>
@@ -51,6 +53,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
     pointerEvents: 'none',
   },
+  footerWithBadge: { marginTop: -spacing.xs },
 });
 
 export default KeyRow;
