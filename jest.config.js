@@ -1,3 +1,6 @@
+// The tests expect US formats for amounts and times. The worker processes inherit this.
+process.env.LC_ALL = 'en_US.UTF-8';
+
 const TRANSFORMED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',

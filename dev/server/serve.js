@@ -18,6 +18,7 @@ function createProgressReporter() {
       }
       if (
         type.startsWith('bundle_transform_progressed') &&
+        transformedFileCount > 0 &&
         Date.now() - lastPrintTime > PROGRESS_INTERVAL
       ) {
         lastPrintTime = Date.now();
