@@ -1,5 +1,6 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromString } from '@exodus/bytes/utf8.js';
+import { assertNoFault } from './faults';
 
 /**
  * `chooseFile()` stands for the open dialog and resolves with `{ name, size, readBytes }`
@@ -17,12 +18,6 @@ export function createFakeFiles({ chooseFile, storeFile } = {}) {
     const bytes =
       typeof content === 'string' ? utf8fromString(content) : content;
     return { name, size: bytes.length, readBytes: async () => bytes };
-  }
-
-  function assertWorking(operation) {
-    if (faults[operation]) {
-      throw new Error(`Fake file ${operation} failed.`);
-    }
   }
 
   const files = {
@@ -43,11 +38,11 @@ export function createFakeFiles({ chooseFile, storeFile } = {}) {
           { code: 'E_TOO_LARGE' },
         );
       }
-      assertWorking('read');
+      assertNoFault(faults, 'read');
       return { name: file.name, base64: toBase64(await file.readBytes()) };
     },
     async saveFile(file) {
-      assertWorking('write');
+      assertNoFault(faults, 'write');
       files.savedFiles.push(file);
       storeFile?.(file);
       return true;

@@ -1,3 +1,5 @@
+import { assertNoFault } from './faults';
+
 /** `faults.hide` makes every item look as if it had not synced to this device. */
 export function createFakeKeychain({
   items = new Map(),
@@ -5,26 +7,20 @@ export function createFakeKeychain({
 } = {}) {
   const faults = { read: false, write: false, remove: false, hide: false };
 
-  function assertWorking(operation) {
-    if (faults[operation]) {
-      throw new Error(`Fake keychain ${operation} failed.`);
-    }
-  }
-
   return {
     items,
     faults,
     isSynchronized,
     async getItem(key) {
-      assertWorking('read');
+      assertNoFault(faults, 'read');
       return faults.hide ? null : (items.get(key) ?? null);
     },
     async setItem(key, text) {
-      assertWorking('write');
+      assertNoFault(faults, 'write');
       await items.set(key, text);
     },
     async removeItem(key) {
-      assertWorking('remove');
+      assertNoFault(faults, 'remove');
       await items.delete(key);
     },
     // Listing decrypts nothing, so it includes unreadable items.

@@ -1,3 +1,5 @@
+import { assertNoFault } from './faults';
+
 // Android's CursorWindow cannot read a larger value back.
 const MAX_READABLE_LENGTH = 2 * 1024 * 1024;
 
@@ -5,32 +7,26 @@ const MAX_READABLE_LENGTH = 2 * 1024 * 1024;
 export function createFakeStorage(items = new Map()) {
   const faults = { read: false, write: false };
 
-  function assertWorking(operation) {
-    if (faults[operation]) {
-      throw new Error(`Fake storage ${operation} failed.`);
-    }
-  }
-
   return {
     items,
     faults,
     async getItem(key) {
-      assertWorking('read');
+      assertNoFault(faults, 'read');
       if (items.get(key)?.length > MAX_READABLE_LENGTH) {
         throw new Error(`The value of "${key}" is too large to read.`);
       }
       return items.get(key) || null;
     },
     async setItem(key, text) {
-      assertWorking('write');
+      assertNoFault(faults, 'write');
       await items.set(key, text);
     },
     async removeItem(key) {
-      assertWorking('write');
+      assertNoFault(faults, 'write');
       await items.delete(key);
     },
     async getAllKeys() {
-      assertWorking('read');
+      assertNoFault(faults, 'read');
       return [...items.keys()];
     },
   };

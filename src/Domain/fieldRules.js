@@ -1,7 +1,6 @@
 // Each check returns the message for the user, or null when the text is valid.
 import { MAX_SECRET_BYTES, MAX_TEXT_LENGTH } from '../Constants/limits';
-import { formatInteger } from '../Utils/text';
-import { isSecretTooLarge } from './secretItem';
+import { exceedsByteCount, formatInteger } from '../Utils/text';
 
 export function checkLength(text, maxLength = MAX_TEXT_LENGTH) {
   return text.trim().length > maxLength
@@ -25,12 +24,16 @@ export function checkOptionalInteger(text, minimum, maximum) {
   return text.trim() === '' ? null : checkInteger(text, minimum, maximum);
 }
 
+export function checkSecretSize(value) {
+  return exceedsByteCount(value, MAX_SECRET_BYTES)
+    ? `A secret can be up to ${MAX_SECRET_BYTES / 1024} KB.`
+    : null;
+}
+
 /** An empty `value` is valid: it keeps the stored secret, or means that there is none. */
 export function checkSecret(value) {
   if (value !== '' && value.trim() === '') {
     return 'This has only spaces or line breaks. Delete them, or enter a value.';
   }
-  return isSecretTooLarge(value)
-    ? `A secret can be up to ${MAX_SECRET_BYTES / 1024} KB.`
-    : null;
+  return checkSecretSize(value);
 }

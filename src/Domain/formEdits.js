@@ -1,4 +1,5 @@
 import isEqual from 'lodash-es/isEqual';
+import { isLive } from './records';
 
 /**
  * The entries of `fields` that differ from `initialFields`. Applying only these
@@ -12,4 +13,14 @@ export function getChangedFields(initialFields, fields, fieldGroups = []) {
   return Object.fromEntries(
     Object.entries(fields).filter(([name]) => getGroup(name).some(isChanged)),
   );
+}
+
+/**
+ * The record that a form's changes apply to. A tombstone has lost its optional
+ * fields, so the form's `original` replaces it, as it does for a new record.
+ */
+export function getBaseRecord(stored, original) {
+  return isLive(stored)
+    ? stored
+    : { ...original, updatedAt: (stored ?? original).updatedAt };
 }

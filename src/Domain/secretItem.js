@@ -1,10 +1,4 @@
 // A keychain item is the JSON text of `{ value, secretUpdatedAt, accessKeyId }`.
-import { MAX_SECRET_BYTES } from '../Constants/limits';
-import { exceedsByteCount } from '../Utils/text';
-
-export function isSecretTooLarge(value) {
-  return exceedsByteCount(value, MAX_SECRET_BYTES);
-}
 
 export function serializeSecretItem({
   value,

@@ -108,10 +108,6 @@ async function describeDevice(device) {
 async function runWithFaults(thunk, isFaulty, createFaultHandler) {
   installFakeClock();
   const adapters = createFakeAdapters();
-  // Sync is off, so that every counted call belongs to the operation.
-  adapters.syncStore.getStatus = createFakeAdapters({
-    platform: 'android',
-  }).syncStore.getStatus;
   const device = await startDevice({ adapters, seed });
   const before = await describeDevice(device);
   const counter = injectFaults(

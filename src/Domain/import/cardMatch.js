@@ -11,11 +11,11 @@ import { createService } from '../records';
 import { normalizeText } from '../search';
 import { findEntryByNameWithPlan, getHost } from './catalogMatch';
 import { compactName } from './columns';
-import { getServiceFields, truncateText } from './entries';
+import { pickServiceFields, truncateText } from './entries';
 
 const SECOND_LEVEL_SUFFIX = /\.(co|com|org|net|ac|gov)\.[a-z]{2}$|\.[^.]+$/;
 
-const createCard = entry => createService(getServiceFields(entry));
+const createCard = entry => createService(pickServiceFields(entry));
 
 export function createNamedCard(name) {
   const catalogEntry = findEntryByNameWithPlan(name);

@@ -3,8 +3,8 @@
 import * as limits from '../../Constants/limits';
 import { UserError } from '../../Utils/errors';
 import { formatInteger } from '../../Utils/text';
+import { checkSecretSize } from '../fieldRules';
 import { createService } from '../records';
-import { isSecretTooLarge } from '../secretItem';
 import { isValidShortcutUrl, normalizeShortcutUrl } from '../shortcutUrl';
 
 const { id, createdAt, updatedAt, deletedAt, ...SERVICE_DEFAULTS } =
@@ -13,7 +13,7 @@ const { id, createdAt, updatedAt, deletedAt, ...SERVICE_DEFAULTS } =
 const SECRET_URL_PARAMETER =
   /(token|key|secret|pass|pwd|code|sig|auth|session)\w{0,20}=/i;
 
-export function getServiceFields(entry) {
+export function pickServiceFields(entry) {
   const fields = {};
   for (const fieldName in SERVICE_DEFAULTS) {
     fields[fieldName] = entry[fieldName];
@@ -44,10 +44,9 @@ export function truncateText(text, maxLength) {
 }
 
 function readSecret(value) {
-  if (isSecretTooLarge(value)) {
-    throw new UserError(
-      `A secret can be up to ${limits.MAX_SECRET_BYTES / 1024} KB.`,
-    );
+  const message = checkSecretSize(value);
+  if (message) {
+    throw new UserError(message);
   }
   return value;
 }

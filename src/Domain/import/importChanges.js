@@ -7,7 +7,7 @@ import {
   updateRecord,
 } from '../records';
 import { hasContract } from './cardMatch';
-import { getServiceFields } from './entries';
+import { pickServiceFields } from './entries';
 import { getRestoredRecords } from './restore';
 
 const ACCOUNT_FIELD_NAMES = [
@@ -30,7 +30,7 @@ function getCardRecords({ card, contract }, data) {
   }
   return [
     updateRecord(stored, {
-      ...getServiceFields(contract),
+      ...pickServiceFields(contract),
       name: stored.name,
       catalogId: stored.catalogId ?? contract.catalogId,
       category:

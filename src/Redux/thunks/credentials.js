@@ -1,4 +1,4 @@
-import { getChangedFields } from '../../Domain/formEdits';
+import { getBaseRecord, getChangedFields } from '../../Domain/formEdits';
 import {
   createSecretRef,
   createTombstone,
@@ -14,12 +14,10 @@ import { commitWithSecrets, prepareSecretWrite } from './secretWrites';
 const ACCOUNT_FIELD_GROUPS = [['signInMethod', 'passkeyLocation']];
 
 function applyFormFields(stored, original, fields, fieldGroups) {
-  return isLive(stored)
-    ? updateRecord(stored, getChangedFields(original, fields, fieldGroups))
-    : updateRecord(
-        { ...original, updatedAt: (stored ?? original).updatedAt },
-        fields,
-      );
+  return updateRecord(
+    getBaseRecord(stored, original),
+    getChangedFields(original, fields, fieldGroups),
+  );
 }
 
 /**

@@ -3,7 +3,6 @@ import {
   countAdditions,
   getImportChanges,
 } from '../../Domain/import/importChanges';
-import { serializeSecretItem } from '../../Domain/secretItem';
 import { getUserMessage } from '../../Utils/errors';
 import { selectIsLocked } from '../selectors/session';
 import {
@@ -13,7 +12,11 @@ import {
 import { runTransaction } from '../transaction';
 import { assertCapacity } from './guards';
 import { scanKeychain } from './secretReads';
-import { commitWithSecrets, prepareSecretWrite } from './secretWrites';
+import {
+  commitWithSecrets,
+  prepareSecretWrite,
+  writeKeychainItem,
+} from './secretWrites';
 
 // Each commit rewrites the whole store, so a fixed number of them keeps an import linear.
 const MAX_BATCH_COUNT = 4;
@@ -48,11 +51,7 @@ async function writeSecrets(
     }
     try {
       for (const write of writes) {
-        const { keychainKey, secretUpdatedAt } = write.secretRef;
-        await keychain.setItem(
-          keychainKey,
-          serializeSecretItem({ ...write, secretUpdatedAt }),
-        );
+        await writeKeychainItem(keychain, write);
       }
     } catch {
       return {

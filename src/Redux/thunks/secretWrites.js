@@ -6,13 +6,22 @@ import { recordsSaved } from '../slices/recordsSlice';
 import { assertUnlocked } from './guards';
 import { readKeychainItem } from './secretReads';
 
+/** `write` is `{ secretRef, value, accessKeyId }`. */
+export function writeKeychainItem(keychain, write) {
+  const { keychainKey, secretUpdatedAt } = write.secretRef;
+  return keychain.setItem(
+    keychainKey,
+    serializeSecretItem({ ...write, secretUpdatedAt }),
+  );
+}
+
 async function revertWrites({ commit, keychain }, writes) {
   const failedRemovals = {};
-  for (const { secretRef, previousText = null, isOverwrite } of writes) {
+  for (const { secretRef, previousText = null, wasUnreadable } of writes) {
     const { keychainKey, secretUpdatedAt } = secretRef;
     if (previousText !== null) {
       await keychain.setItem(keychainKey, previousText).catch(() => {});
-    } else if (!isOverwrite) {
+    } else if (!wasUnreadable) {
       await keychain.removeItem(keychainKey).catch(() => {
         failedRemovals[keychainKey] = secretUpdatedAt;
       });
@@ -26,23 +35,16 @@ async function revertWrites({ commit, keychain }, writes) {
 
 /**
  * Writes each of `writes` to the keychain, then commits `records`. On failure it
- * reverts the keychain. A write is `{ secretRef, value, accessKeyId }` for a new
- * secret, or the result of `prepareSecretWrite`.
+ * reverts the keychain. Each write is a result of `prepareSecretWrite`.
  */
 export async function commitWithSecrets(transaction, records, writes) {
   const attemptedWrites = [];
   try {
     for (const write of writes) {
-      const { keychainKey, secretUpdatedAt } = write.secretRef;
       attemptedWrites.push(write);
-      await transaction.keychain
-        .setItem(
-          keychainKey,
-          serializeSecretItem({ ...write, secretUpdatedAt }),
-        )
-        .catch(() => {
-          throw new UserError('Couldn’t write to the keychain. Try again.');
-        });
+      await writeKeychainItem(transaction.keychain, write).catch(() => {
+        throw new UserError('Couldn’t write to the keychain. Try again.');
+      });
     }
     await transaction.commit(recordsSaved(records));
   } catch (error) {
@@ -90,6 +92,6 @@ export async function prepareSecretWrite(
         : accessKeyId,
     previousText: text,
     // An item that cannot be read may be the only copy, so a revert leaves it.
-    isOverwrite: problem === 'unreadable',
+    wasUnreadable: problem === 'unreadable',
   };
 }

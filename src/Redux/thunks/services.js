@@ -1,4 +1,4 @@
-import { getChangedFields } from '../../Domain/formEdits';
+import { getBaseRecord, getChangedFields } from '../../Domain/formEdits';
 import { createTombstone, isLive, updateRecord } from '../../Domain/records';
 import { getNextRenewalDate } from '../../Domain/renewal';
 import {
@@ -24,10 +24,7 @@ export function saveService(original, fields) {
     assertCapacity(state, {
       serviceCount: selectService(state, original.id) ? 0 : 1,
     });
-    // A tombstone has lost its optional fields, so the form's copy replaces it.
-    const base = isLive(stored)
-      ? stored
-      : { ...original, updatedAt: (stored ?? original).updatedAt };
+    const base = getBaseRecord(stored, original);
     const changes = getChangedFields(original, fields, SERVICE_FIELD_GROUPS);
     const service = editService(base, changes, selectToday(state));
     const isCurrencyChosen = !stored || service.currency !== original.currency;
